@@ -1,0 +1,28 @@
+import { formatClock, type Cents, type Deal, type Instant, type Listing } from '@eighth-mile/core';
+
+import { startOfUpcoming } from './deal-wording';
+
+/** The large price on a card. */
+export interface ShownPrice {
+  cents: Cents;
+  regularCents: Cents | null;
+  /** What it takes to get this price, where that is more than buying one now. */
+  condition: string | null;
+}
+
+export function listingPrice(listing: Listing): ShownPrice {
+  return { cents: listing.priceCents, regularCents: listing.originalPriceCents, condition: null };
+}
+
+function conditionOf(deal: Deal, now: Instant): string | null {
+  const start = startOfUpcoming(deal, now);
+  if (start !== null) return `from ${formatClock(start)}`;
+  if (deal.type === 'happy_hour') return 'in happy hour';
+  return deal.type === 'sale' ? null : 'each, with deal';
+}
+
+/** Null for an offer with no price worked out. */
+export function dealPrice(deal: Deal, now: Instant): ShownPrice | null {
+  if (deal.priceCents === null) return null;
+  return { cents: deal.priceCents, regularCents: deal.regularPriceCents, condition: conditionOf(deal, now) };
+}
