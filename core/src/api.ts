@@ -6,6 +6,7 @@ import type { ParsedQuestion } from './questions';
 export const RADII_MI = [5, 10, 25, 50] as const;
 export type RadiusMi = (typeof RADII_MI)[number];
 export const DEFAULT_RADIUS_MI: RadiusMi = 10;
+export const MAX_RADIUS_MI: RadiusMi = 50;
 
 export const MAX_QUESTION_LENGTH = 200;
 export const DEAL_SORTS = ['price', 'discount'] as const;

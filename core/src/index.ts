@@ -14,5 +14,6 @@ export * from './money';
 export * from './offers';
 export * from './questions';
 export * from './random';
+export * from './remember';
 export * from './time';
 export * from './words';

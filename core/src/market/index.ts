@@ -1,1 +1,13 @@
-export {};
+export * from './answers';
+export * from './cards';
+export * from './filter';
+export * from './market-view';
+export * from './paging';
+export * from './plain-market';
+export * from './present';
+export { pricesAt } from './pricing';
+export * from './ranking';
+export * from './shelf';
+export * from './spelling';
+export * from './stock';
+export { offerKey } from './store-offers';

@@ -1,0 +1,64 @@
+import type { Instant } from '../time';
+import { Answers } from './answers';
+import { compareCards, dealCards } from './cards';
+import { matches, withDeal, type Filter } from './filter';
+import type { MarketView } from './market-view';
+import { presentCard, presentEntry } from './present';
+import { compareEntries, compareFound, type Order } from './ranking';
+import { shelve, type Entry, type Shelf } from './shelf';
+import type { StoreStock } from './stock';
+
+function matchesOn(shelf: Shelf, filter: Filter, order: Order): Entry[] {
+  return shelf.entries
+    .flatMap((entry) => (matches(entry, filter) ? (withDeal(entry, filter.dealNeed) ?? []) : []))
+    .sort((a, b) => compareEntries(order, a, b));
+}
+
+/** The market by plain filtering and sorting. The server's index must answer exactly as this does. */
+export function plainMarket(stocks: readonly StoreStock[], now: Instant): MarketView {
+  const onMenu = (stock: StoreStock): StoreStock => ({
+    ...stock,
+    listings: stock.listings.filter(({ active }) => active),
+  });
+  const shelves = stocks.map((stock) => shelve(onMenu(stock), now));
+  const entries = shelves.flatMap((shelf) => shelf.entries);
+  const words = new Set(entries.flatMap(({ rankable, record }) => (rankable ? record.words : [])));
+  return {
+    lexicon: {
+      stores: stocks.map(({ store }) => store),
+      hasWord: (word) => words.has(word),
+      wordsLike: () => words,
+    },
+    shelfOf: (storeId) => shelves.find(({ store }) => store.id === storeId),
+    shelves,
+    top: (near, filter, order, count, perStore) =>
+      near
+        .flatMap(({ shelf, distanceMi }) =>
+          matchesOn(shelf, filter, order)
+            .slice(0, perStore)
+            .map((entry) => ({ entry, distanceMi })),
+        )
+        .sort(compareFound(order))
+        .slice(0, count),
+    cheapest: (some, filter) => some.map((shelf) => matchesOn(shelf, filter, 'price')[0] ?? null),
+    cards: (near, { category, sort }, offset, count) =>
+      near
+        .flatMap(({ shelf, distanceMi }) => dealCards(shelf, category).map((card) => ({ card, distanceMi })))
+        .sort(compareCards(sort))
+        .slice(offset, offset + count),
+    locate: (listingId) =>
+      stocks.flatMap((stock) =>
+        stock.listings.filter(({ id }) => id === listingId).map((record) => ({ stock, record })),
+      )[0],
+    sellersOf: (productId) =>
+      new Set(
+        entries.filter(({ record }) => record.productId === productId).map(({ shelf }) => shelf.store.id),
+      ),
+    presentEntry,
+    presentCard,
+  };
+}
+
+export function createPlainAnswers(stocks: readonly StoreStock[]): Answers {
+  return new Answers((now) => plainMarket(stocks, now));
+}
