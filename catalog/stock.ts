@@ -1,0 +1,129 @@
+import type {
+  Cents,
+  Instant,
+  ItemFacts,
+  MenuOffer,
+  PriceRun,
+  SeenOffer,
+  StockedListing,
+  StoreStock,
+} from '@eighth-mile/core';
+import type { Catalog } from './database';
+import { decodeHistory } from './history-column';
+import { getStore, publicStore } from './stores';
+
+type ListingRow = [
+  id: number,
+  itemId: string,
+  productId: number,
+  facts: string,
+  words: string,
+  priceCents: Cents,
+  originalPriceCents: Cents | null,
+  url: string | null,
+  checkedAt: Instant,
+  active: number,
+  offers: string | null,
+  history: string,
+];
+
+const SELECT_LISTINGS = `
+  SELECT id, item_id, product_id, facts, words, price_cents, original_price_cents, url, checked_at, active, offers, history
+  FROM listings`;
+const NO_OFFERS: readonly MenuOffer[] = [];
+
+/** Keeps its history packed: a server holds every listing, and few are ever asked for their history. */
+class StoredListing implements StockedListing {
+  readonly id: string;
+  readonly sourceId: string;
+  readonly facts: ItemFacts;
+  readonly words: string[];
+  readonly priceCents: Cents;
+  readonly originalPriceCents: Cents | null;
+  readonly url: string | null;
+  readonly checkedAt: Instant;
+  readonly active: boolean;
+  readonly offers: readonly MenuOffer[];
+  readonly productId: string;
+  private readonly packedHistory: string;
+
+  constructor(storeId: string, row: ListingRow) {
+    const [
+      id,
+      itemId,
+      productId,
+      facts,
+      words,
+      price,
+      originalPrice,
+      url,
+      checkedAt,
+      active,
+      offers,
+      history,
+    ] = row;
+    this.id = `${storeId}-${id}`;
+    this.sourceId = itemId;
+    this.productId = `p${productId}`;
+    this.facts = JSON.parse(facts) as ItemFacts;
+    this.words = JSON.parse(words) as string[];
+    this.priceCents = price;
+    this.originalPriceCents = originalPrice;
+    this.url = url;
+    this.checkedAt = checkedAt;
+    this.active = active === 1;
+    this.offers = offers === null ? NO_OFFERS : (JSON.parse(offers) as MenuOffer[]);
+    this.packedHistory = history;
+  }
+
+  get history(): PriceRun[] {
+    return decodeHistory(this.packedHistory);
+  }
+}
+
+export function loadStoreOffers(db: Catalog, storeId: string): SeenOffer[] {
+  return db
+    .prepare<[string], { offer: string; checked_at: Instant }>(
+      'SELECT offer, checked_at FROM store_offers WHERE store_id = ?',
+    )
+    .all(storeId)
+    .map((row) => ({ offer: JSON.parse(row.offer) as MenuOffer, checkedAt: row.checked_at }));
+}
+
+export function loadActiveListings(db: Catalog, storeId: string): StockedListing[] {
+  const select = db.prepare<[string], ListingRow>(`${SELECT_LISTINGS} WHERE store_id = ? AND active`).raw();
+  return select.all(storeId).map((row) => new StoredListing(storeId, row));
+}
+
+/** A store with the listings on its menu, as of one moment even while another process writes. */
+export function loadStock(db: Catalog, storeId: string): StoreStock {
+  return db.transaction(() => {
+    const saved = getStore(db, storeId);
+    return {
+      store: publicStore(saved),
+      revision: saved.revision,
+      taxIncluded: saved.pricesIncludeTax,
+      listings: loadActiveListings(db, storeId),
+      offers: loadStoreOffers(db, storeId),
+    };
+  })();
+}
+
+/** Whether or not it is still on the menu. A listing's id is its store's id and its row number. */
+export function loadListing(
+  db: Catalog,
+  listingId: string,
+): { storeId: string; record: StockedListing } | undefined {
+  const [, storeId, number] = /^(.+)-([1-9]\d{0,14})$/.exec(listingId) ?? [];
+  if (storeId === undefined) return undefined;
+  const select = db
+    .prepare<[number, string], ListingRow>(`${SELECT_LISTINGS} WHERE id = ? AND store_id = ?`)
+    .raw();
+  const row = select.get(Number(number), storeId);
+  return row && { storeId, record: new StoredListing(storeId, row) };
+}
+
+export function loadSellers(db: Catalog, productId: string): Set<string> {
+  const select = db.prepare<[number], string>('SELECT store_id FROM listings WHERE product_id = ?').pluck();
+  return new Set(select.all(Number(productId.slice(1))));
+}
