@@ -1,0 +1,70 @@
+import { toIso, type HealthReply, type Instant } from '@eighth-mile/core';
+import { Router, type Request, type RequestHandler } from 'express';
+import { lastCollectedAt } from '../../catalog/store-reads';
+import type { ServedMarket } from '../served-market';
+import { askMembers, dealsMembers, members, storesMembers } from './reply-json';
+import {
+  readAskRequest,
+  readDealsRequest,
+  readHistoryRange,
+  readListingRequest,
+  readPageRequest,
+  readStoresRequest,
+} from './requests';
+
+type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => string;
+
+export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
+  const reply =
+    (answer: Answer): RequestHandler<{ id: string }> =>
+    (request, response) => {
+      const market = currentMarket();
+      response
+        .type('json')
+        .send(`{${answer(market, request, clock())}${market.sample ? ',"sample":true' : ''}}`);
+    };
+
+  return Router()
+    .post(
+      '/ask',
+      reply(({ answers }, { body }, now) => askMembers(answers.ask(readAskRequest(body), now))),
+    )
+    .get(
+      '/deals',
+      reply(({ answers }, { query }, now) => dealsMembers(answers.dealParts(readDealsRequest(query), now))),
+    )
+    .get(
+      '/stores',
+      reply(({ answers }, { query }, now) =>
+        storesMembers(answers.storeParts(readStoresRequest(query), now)),
+      ),
+    )
+    .get(
+      '/stores/:id',
+      reply(({ answers }, { params, query }, now) =>
+        members(answers.store({ id: params.id, ...readPageRequest(query) }, now)),
+      ),
+    )
+    .get(
+      '/listings/:id',
+      reply(({ answers }, { params, query }, now) =>
+        members(answers.listing(readListingRequest(params.id, query), now)),
+      ),
+    )
+    .get(
+      '/listings/:id/history',
+      reply(({ answers }, { params, query }, now) =>
+        members(answers.history({ id: params.id, ...readHistoryRange(query) }, now)),
+      ),
+    )
+    .get('/health', (_request, response) => {
+      const { db, index, sample } = currentMarket();
+      const collectedAt = lastCollectedAt(db);
+      const stores = index.at(clock()).shelves.length;
+      response.json({
+        sample,
+        stores,
+        lastCollectedAt: collectedAt === null ? null : toIso(collectedAt),
+      } satisfies HealthReply);
+    });
+}

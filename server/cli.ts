@@ -1,0 +1,29 @@
+import { Command } from 'commander';
+import { version } from '../package.json';
+import * as ask from './commands/ask';
+import * as backup from './commands/backup';
+import { dbOption, plainLine, remark } from './commands/common';
+import * as exportListings from './commands/export';
+import * as serve from './commands/serve';
+
+const program = new Command('eighth-mile')
+  .description('Where a cannabis product is cheapest today in metro Detroit')
+  .version(version)
+  .addOption(dbOption())
+  .configureHelp({ showGlobalOptions: true })
+  .configureOutput({ outputError: (text, write) => write(`${plainLine(text).trim()}\n`) });
+
+for (const command of [serve, ask, exportListings, backup]) command.register(program);
+
+function fail(error: unknown): void {
+  remark(`error: ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+}
+
+// A reader such as `head` closes the pipe once it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') fail(error);
+  process.exit();
+});
+
+await program.parseAsync().catch(fail);

@@ -1,0 +1,16 @@
+import { Answers } from '@eighth-mile/core';
+import type { Catalog } from '../catalog/database';
+import { isSample } from '../catalog/sample-mark';
+import { MarketIndex } from '../catalog/search/market-index';
+
+export interface ServedMarket {
+  db: Catalog;
+  index: MarketIndex;
+  answers: Answers;
+  sample: boolean;
+}
+
+export function marketOf(db: Catalog): ServedMarket {
+  const index = new MarketIndex(db);
+  return { db, index, answers: new Answers((now) => index.at(now)), sample: isSample(db) };
+}
