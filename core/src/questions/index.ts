@@ -1,1 +1,3 @@
+export * from './parsed';
 export * from './question';
+export * from './read-question';
