@@ -17,6 +17,11 @@ export class RefusedError extends Error {
   override name = 'RefusedError';
 }
 
+/** A reply names a store other than the one asked for, so nothing read with it can be trusted. */
+export class WrongStoreError extends Error {
+  override name = 'WrongStoreError';
+}
+
 /** What a provider knows of a store. A part that it doesn't state is absent. */
 export interface StoreDetails {
   phone?: string;
@@ -29,10 +34,13 @@ export interface MenuReading {
   leftOut: Record<string, number>;
   /** Why the menu is partial, a line each. Empty for a complete menu. */
   problems: string[];
+  /** What else could not be read, such as hours or a special's schedule. It leaves the menu complete. */
+  notes?: string[];
   details?: StoreDetails;
 }
 
-export type MenuSource = Pick<StoreRecord, 'menuId' | 'apiUrl' | 'menuUrl'>;
+export type MenuSource = Pick<StoreRecord, 'menuId' | 'apiUrl' | 'menuUrl'> &
+  Partial<Pick<StoreRecord, 'taxIncluded'>>;
 
 export interface PlaceSearch extends Point {
   radiusMi: number;

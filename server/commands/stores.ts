@@ -1,0 +1,40 @@
+import type { Command } from 'commander';
+import { listStores, removeStore, saveStores } from '../../catalog/stores';
+import { readInput } from '../../collector/files/input';
+import { readStoresFile } from '../../collector/files/stores-file';
+import { openForWriting, print } from './common';
+
+function importStores(file: string, _options: unknown, command: Command): void {
+  const input = readInput(file);
+  const db = openForWriting(command);
+  try {
+    const known = listStores(db);
+    const stores = readStoresFile(input, known);
+    saveStores(db, stores);
+    const added = listStores(db).length - known.length;
+    print(`Stores: ${added} added, ${stores.length - added} updated`);
+  } finally {
+    db.close();
+  }
+}
+
+function hideStore(id: string, _options: unknown, command: Command): void {
+  const db = openForWriting(command);
+  try {
+    removeStore(db, id);
+    print(
+      `Store ${id} is hidden and no longer read. Its history is kept, and importing it again brings it back`,
+    );
+  } finally {
+    db.close();
+  }
+}
+
+export function register(program: Command): void {
+  const stores = program.command('stores').description('add, update and remove stores');
+  stores.command('import <file>').description('add or update the stores of a CSV file').action(importStores);
+  stores
+    .command('remove <id>')
+    .description('hide a store and stop reading it, keeping its history')
+    .action(hideStore);
+}
