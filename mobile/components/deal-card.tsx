@@ -7,6 +7,7 @@ import { ItemBadges } from '@/components/item-badges';
 import { PriceCard } from '@/components/price-card';
 import { PriceRow } from '@/components/price-row';
 import { Text } from '@/components/ui/text';
+import { itemHref } from '@/lib/item-href';
 import { dealPrice, listingPrice } from '@/lib/shown-price';
 
 interface Props {
@@ -18,12 +19,7 @@ interface Props {
 }
 
 function destinationOf({ deal, category }: Props): Href | null {
-  if (deal.listing) {
-    return {
-      pathname: '/item/[id]',
-      params: { id: deal.listing.id, deal: deal.id, ...(category && { category }) },
-    };
-  }
+  if (deal.listing) return itemHref(deal.listing, deal, category);
   return deal.distanceMi === undefined ? null : { pathname: '/store/[id]', params: { id: deal.storeId } };
 }
 

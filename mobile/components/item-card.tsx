@@ -5,25 +5,27 @@ import { DealTerms } from '@/components/deal-terms';
 import { ItemBadges } from '@/components/item-badges';
 import { PriceCard } from '@/components/price-card';
 import { PriceRow } from '@/components/price-row';
-import { dealPrice, listingPrice } from '@/lib/shown-price';
+import { Text } from '@/components/ui/text';
+import { itemHref } from '@/lib/item-href';
+import { leadingPrice } from '@/lib/shown-price';
 
 interface Props {
   match: Match;
   now: Instant;
-  /** The shopper asked about deals, so the deal's price leads and not the price of one at any hour. */
   leadWithDeal?: boolean;
   best?: boolean;
 }
 
 /** A listing as it stands at `now`, however long ago it was saved. */
 export function ItemCard({ match, now, leadWithDeal, best }: Props): ReactElement {
-  const { listing, product, store, distanceMi, deal, lowestEver } = ageItem(match, now);
-  const price = (leadWithDeal && deal && dealPrice(deal, now)) || listingPrice(listing);
+  const item = ageItem(match, now);
+  const { listing, product, store, distanceMi, deal, lowestEver } = item;
+  const price = leadingPrice(item, leadWithDeal, now);
   const stale = isStale(listing.checkedAt, now);
   return (
     <PriceCard
       testID="item-card"
-      href={{ pathname: '/item/[id]', params: { id: listing.id, ...(deal && { deal: deal.id }) } }}
+      href={itemHref(listing, deal)}
       store={store}
       distanceMi={distanceMi}
       menuUrl={listing.itemUrl}
@@ -34,6 +36,7 @@ export function ItemCard({ match, now, leadWithDeal, best }: Props): ReactElemen
       <ItemBadges deal={deal} grade={product.grade} lowestEver={lowestEver} stale={stale} />
       <PriceRow product={product} listing={listing} price={price} best={best} showTax />
       {deal && <DealTerms deal={deal} now={now} />}
+      {match.deal && !deal && <Text tone="muted">The deal on this item has ended.</Text>}
     </PriceCard>
   );
 }

@@ -1,4 +1,11 @@
-import { formatClock, type Cents, type Deal, type Instant, type Listing } from '@eighth-mile/core';
+import {
+  formatClock,
+  type Cents,
+  type Deal,
+  type Instant,
+  type Listing,
+  type PricedItem,
+} from '@eighth-mile/core';
 
 import { startOfUpcoming } from './deal-wording';
 
@@ -25,4 +32,13 @@ function conditionOf(deal: Deal, now: Instant): string | null {
 export function dealPrice(deal: Deal, now: Instant): ShownPrice | null {
   if (deal.priceCents === null) return null;
   return { cents: deal.priceCents, regularCents: deal.regularPriceCents, condition: conditionOf(deal, now) };
+}
+
+/** A question about deals leads with the deal's price; any other with what one costs at any hour. */
+export function leadingPrice(
+  { listing, deal }: PricedItem,
+  aboutDeals: boolean | undefined,
+  now: Instant,
+): ShownPrice {
+  return (aboutDeals && deal && dealPrice(deal, now)) || listingPrice(listing);
 }

@@ -17,7 +17,7 @@ const RETRY_REFUSED_MS = 20_000;
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 const mayPass = (error: unknown): boolean =>
-  error instanceof ApiError && (error.code === 'rate_limited' || error.code === 'internal');
+  error instanceof ApiError && ['rate_limited', 'internal', 'stale_cursor'].includes(error.code);
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
