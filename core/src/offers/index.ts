@@ -1,3 +1,4 @@
 export * from './offer';
+export * from './read-offer';
 export * from './schedule';
 export * from './terms';
