@@ -18,7 +18,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP reaches a server on the local network, and nothing else.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -27,11 +32,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
     },
-    // Expo's template asks for these, and the app has no use for them.
+    // Expo's template and netinfo ask for these, and the app has no use for them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: GROUND },
