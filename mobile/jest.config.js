@@ -1,5 +1,3 @@
-const [packages, ...others] = require('jest-expo/jest-preset').transformIgnorePatterns;
-
 module.exports = {
   // A cold first render compiles the whole app.
   testTimeout: 120_000,
@@ -9,7 +7,5 @@ module.exports = {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     setupFiles: ['<rootDir>/testing/native-mocks.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    // These two are published as ES modules only.
-    transformIgnorePatterns: [packages.replace('(?!(', '(?!(supercluster|kdbush|'), ...others],
   })),
 };

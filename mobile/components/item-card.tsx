@@ -10,7 +10,8 @@ import { itemHref } from '@/lib/item-href';
 import { leadingPrice } from '@/lib/shown-price';
 
 interface Props {
-  match: Match;
+  /** Without a distance, the card is on the store's own page. */
+  match: Omit<Match, 'distanceMi'> & { distanceMi?: number };
   now: Instant;
   leadWithDeal?: boolean;
   best?: boolean;

@@ -33,6 +33,7 @@ export function Welcome(): ReactElement {
         {SUGGESTIONS.map(({ text, icon }, place) => (
           <Pressable
             key={text}
+            testID="suggestion"
             disabled={offline}
             onPress={() => send(text)}
             style={[styles.row, place > 0 && styles.ruled]}

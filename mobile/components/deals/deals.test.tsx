@@ -1,0 +1,120 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { MARKET } from '@/testing/market';
+import { MemoryApiClient } from '@/testing/memory-api-client';
+import { passTime, renderApp } from '@/testing/render-app';
+import { pricesIn, tap } from '@/testing/shopper';
+
+const cards = () => screen.getAllByTestId('deal-card');
+const cardOf = (name: RegExp) => cards().find((card) => within(card).queryByText(name))!;
+const list = () => screen.UNSAFE_getByProps({ testID: 'deals-list' }).props;
+
+const markdowns = (count: number, fromCents: number) => [
+  {
+    ...MARKET[0],
+    offers: [],
+    items: Array.from({ length: count }, (_, place) => ({
+      id: `${place + 1}`,
+      name: 'Harbor Cartridge',
+      brand: null,
+      category: 'Vape',
+      size: '1g',
+      priceCents: fromCents + place,
+      originalPriceCents: 5000,
+    })),
+  },
+];
+
+test('deals start in rising price, with an offer that has none last', async () => {
+  await renderApp({ url: '/deals' });
+  expect(pricesIn()).toEqual(['$3.67', '$4.00', '$6.00', '$18.00', '$22.00']);
+  expect(cards().at(-1)).toHaveTextContent(/First visit: 25% off your order/);
+  expect(screen.getByText(/pre-tax\. Confirm on the store’s menu/)).toBeVisible();
+});
+
+test('acceptance 5: sorted by discount, cards fall in discount and those with none come last', async () => {
+  await renderApp({ url: '/deals' });
+  await tap('radio', 'Top discount');
+  const discounts = cards().map(
+    (card) => within(card).queryAllByText(/^\d+% off$/)[0]?.props.children ?? null,
+  );
+  expect(discounts).toEqual(['50% off', '37% off', '27% off', '25% off', '20% off', null]);
+});
+
+test('acceptance 6: a chip shows only its category, or the empty state', async () => {
+  await renderApp({ url: '/deals' });
+  await tap('radio', 'Edible');
+  expect(cards()).toHaveLength(2);
+  expect(cards()[0]).toHaveTextContent(/Gummies/);
+  expect(cards()[1]).toHaveTextContent(/Chocolate/);
+
+  await tap('radio', 'Concentrate');
+  expect(screen.getByText('No deals in range today.')).toBeVisible();
+  await tap('button', 'Widen to 25 mi');
+  expect(pricesIn()).toEqual(['$30.00']);
+});
+
+test('acceptance 10: only the deal checked 40 hours ago may be outdated', async () => {
+  await renderApp({ url: '/deals' });
+  expect(screen.getAllByText('may be outdated')).toHaveLength(1);
+  expect(cardOf(/Sour Compass/)).toHaveTextContent(/may be outdated/);
+});
+
+test('a card says what its deal comes to', async () => {
+  await renderApp({ url: '/deals' });
+  expect(cardOf(/Gummies/)).toHaveTextContent(
+    /Multi-buy.*\$1\.84\/100mg\$3\.67each, with dealreg\. \$5\.00.*\+1 more/,
+  );
+  expect(cardOf(/Orchard Haze/)).toHaveTextContent(/Happy hour.*20% off · ends 11 AM/);
+  expect(cardOf(/Lemon Drift/)).toHaveTextContent(/Lowest ever.*\$6 off · Usual price here.*Lantern Leaf/);
+});
+
+test('a card opens its item under the same deal and chip, and an offer on no item opens its store', async () => {
+  const app = await renderApp({ url: '/deals' });
+  await tap('radio', 'Vape');
+  await tap('button', /Lemon Drift/);
+  expect(app.getSearchParams()).toEqual({ id: '105', deal: '105-sale', category: 'vape' });
+
+  const reopened = await app.restart({ url: '/deals' });
+  await tap('button', /First visit/);
+  expect(reopened.getPathname()).toBe('/store/s1');
+});
+
+test('the end of the list loads the next page', async () => {
+  await renderApp({ url: '/deals', api: new MemoryApiClient(markdowns(40, 1000)) });
+  expect(list().data).toHaveLength(30);
+  await tap('button', 'Load more deals');
+  expect(list().data).toHaveLength(40);
+  expect(screen.getByText('That’s every deal in range.')).toBeVisible();
+});
+
+test('when the deals change under a paged list it reloads, and never mixes old prices with new', async () => {
+  const { api } = await renderApp({ url: '/deals', api: new MemoryApiClient(markdowns(40, 1000)) });
+  api.restock(markdowns(40, 2000));
+  await tap('button', 'Load more deals');
+  expect(pricesIn()[0]).toBe('$20.00');
+  expect(screen.queryByText('Can’t refresh')).toBeNull();
+
+  await tap('button', 'Load more deals');
+  expect(list().data.map(({ priceCents }) => priceCents)).toEqual(
+    Array.from({ length: 40 }, (_, place) => 2000 + place),
+  );
+});
+
+test('pulling down fetches the first page again, and no other', async () => {
+  const { api } = await renderApp({ url: '/deals', api: new MemoryApiClient(markdowns(40, 1000)) });
+  await tap('button', 'Load more deals');
+  api.restock(markdowns(40, 2000));
+  api.requests.length = 0;
+
+  fireEvent(screen.UNSAFE_getAllByProps({ refreshing: false })[0], 'refresh');
+  await passTime(50);
+  expect(pricesIn()[0]).toBe('$20.00');
+  expect(api.requests).toHaveLength(1);
+});
+
+test('with no location, Deals asks for one', async () => {
+  const app = await renderApp({ url: '/deals', settings: { zip: null, lat: null, lng: null } });
+  await tap('button', 'Choose a location');
+  expect([app.getPathname(), app.api.requests]).toEqual(['/location', []]);
+});
