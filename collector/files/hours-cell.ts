@@ -8,7 +8,8 @@ function parseSpell(text: string): Omit<OpeningHours, 'weekday'> | null {
   const range = parseClockRange(/^24 ?(h|hrs|hours)$/i.test(text) ? '00:00-00:00' : text);
   if (!range) return null;
   // "10:00-8:00" is far likelier a missing PM than a 22-hour day.
-  if (range.to <= range.from && range.to > LATEST_NIGHT_CLOSE && !/(m\.?|0\d:\d\d)$/i.test(text)) return null;
+  if (range.to <= range.from && range.to > LATEST_NIGHT_CLOSE && !/(m\.?|\d\d:\d\d)$/i.test(text))
+    return null;
   return { open: toClockText(range.from), close: toClockText(range.to) };
 }
 

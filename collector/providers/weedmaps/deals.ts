@@ -1,6 +1,7 @@
 import type { MenuOffer } from '@eighth-mile/core';
 import { z } from 'zod';
 import { cleanText } from '../../files/input';
+import { isQuantityOffer } from '../offer-words';
 import type { Paging } from '../paging';
 import { filledText, flag, identifier, listOf, MAX_TEXT_LENGTH, parseReply } from '../replies';
 import type { WeedmapsItem } from './item';
@@ -47,7 +48,9 @@ const isOn = (item: WeedmapsItem, deal: WeedmapsDeal): boolean =>
 export function offersOnItem(item: WeedmapsItem, deals: readonly WeedmapsDeal[]): MenuOffer[] {
   const offers = deals.filter((deal) => isOn(item, deal)).map((deal) => toOffer(deal));
   const isKnown = offers.length > 0 || deals.some(({ title }) => title === item.dealTitle);
-  return isKnown || item.dealTitle === null ? offers : [{ text: item.dealTitle }];
+  if (isKnown || item.dealTitle === null) return offers;
+  // The deal's conditions are unseen, so its title may take nothing off the item's price.
+  return [{ text: item.dealTitle, ...(!isQuantityOffer(item.dealTitle) && { conditional: true }) }];
 }
 
 /** The deals that name no items of their own. */
