@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 
 export const MAX_FILE_MB = 20;
+const MAX_TOGETHER_MB = 100;
 const MAX_QUOTED_LENGTH = 60;
 
 /** A file or a reply, with the name that messages call it by. */
@@ -9,12 +10,24 @@ export interface Input {
   bytes: Buffer;
 }
 
-export function readInput(path: string): Input {
+function megabytesOf(path: string): number {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) throw new Error(`${path}: no such file`);
   if (!stats.isFile()) throw new Error(`${path}: not a file`);
-  if (stats.size > MAX_FILE_MB * 2 ** 20) throw new Error(`${path}: over the limit of ${MAX_FILE_MB} MB`);
+  return stats.size / 2 ** 20;
+}
+
+export function readInput(path: string): Input {
+  if (megabytesOf(path) > MAX_FILE_MB) throw new Error(`${path}: over the limit of ${MAX_FILE_MB} MB`);
   return { name: path, bytes: readFileSync(path) };
+}
+
+/** The files of one menu. */
+export function readInputs(paths: readonly string[]): Input[] {
+  if (paths.reduce((sum, path) => sum + megabytesOf(path), 0) > MAX_TOGETHER_MB && paths.length > 1) {
+    throw new Error(`The files together are over the limit of ${MAX_TOGETHER_MB} MB`);
+  }
+  return paths.map(readInput);
 }
 
 export function textOf({ name, bytes }: Input): string {

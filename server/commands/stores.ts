@@ -1,4 +1,5 @@
 import type { Command } from 'commander';
+import { checkStoreLicenses } from '../../catalog/licenses';
 import { listStores, removeStore, saveStores } from '../../catalog/stores';
 import { readInput } from '../../collector/files/input';
 import { readStoresFile } from '../../collector/files/stores-file';
@@ -10,9 +11,17 @@ function importStores(file: string, _options: unknown, command: Command): void {
   try {
     const known = listStores(db);
     const stores = readStoresFile(input, known);
-    saveStores(db, stores);
-    const added = listStores(db).length - known.length;
+    db.transaction(() => {
+      saveStores(db, stores);
+      checkStoreLicenses(db);
+    }).immediate();
+    const saved = listStores(db);
+    const added = saved.length - known.length;
     print(`Stores: ${added} added, ${stores.length - added} updated`);
+    const imported = new Set(stores.map(({ id }) => id));
+    for (const { id, hiddenReason } of saved) {
+      if (hiddenReason && imported.has(id)) print(`${id} is hidden: ${hiddenReason}`);
+    }
   } finally {
     db.close();
   }
