@@ -1,2 +1,3 @@
 export * from './facts';
 export * from './read-item';
+export { canonicalSize } from './size-text';

@@ -1,47 +1,39 @@
 import type { ItemText } from '../menu';
-import type { Category } from '../model';
-import { foldText } from '../words';
-import { TRAITS, type ItemFacts } from './facts';
+import { cardName } from './card-name';
+import { categoryOf } from './category';
+import { doseOf } from './dose';
+import type { ItemFacts } from './facts';
+import { gramsOf } from './grams';
+import { gramsText, mgText } from './size-text';
+import { gradeOf, isCbdOnly, traitsOf } from './traits';
+import { wordingOf } from './wording';
 
 /** Stored facts are read again when this changes. */
-export const ITEM_READER_VERSION = 1;
+export const ITEM_READER_VERSION = 2;
 
-const LABELS: [Category, RegExp][] = [
-  ['preroll', /pre.?roll|joint/],
-  ['vape', /vap|cart/],
-  ['edible', /edible|drink|tincture|oral/],
-  ['concentrate', /concentrate|extract|wax/],
-  ['topical', /topical/],
-  ['flower', /flower|indica|sativa|hybrid/],
-];
-
-export function canonicalSize(typed: string): string | null {
-  const text = foldText(typed).slice(0, 200);
-  const metric = /(\d*\.?\d+) ?(m?g)\b/.exec(text);
-  if (metric) return `${Number(metric[1])}${metric[2]}`;
-  if (/1\/8|eighth/.test(text)) return '3.5g';
-  if (/1\/4|quarter/.test(text)) return '7g';
-  if (/1\/2|half/.test(text)) return '14g';
-  return /oz\b|ounce/.test(text) ? '28g' : null;
-}
+const NO_BRAND = /^(?:n\/?a|none|no brand|unbranded|unknown|generic|other|accessories|-*)$/;
 
 export function readItem(text: ItemText): ItemFacts {
-  const category = LABELS.find(([, label]) => label.test(foldText(text.category)))?.[0] ?? 'other';
-  const name = foldText(text.name);
-  const stated = canonicalSize(text.sizeLabel ?? '') ?? canonicalSize(name);
-  const size = stated?.endsWith('mg') === (category === 'edible') ? stated : null;
-  const traits = TRAITS.filter((trait) => name.includes(trait));
-  const grade = (['infused', 'shake', 'smalls'] as const).find((trait) => traits.includes(trait));
+  const wording = wordingOf(text);
+  const category = categoryOf(wording);
+  const traits = traitsOf(wording, category);
+  const cbdOnly = isCbdOnly(wording, category);
+  if (cbdOnly && !traits.includes('cbd')) traits.push('cbd');
+
+  const sizeGrams = gramsOf(wording, category);
+  const sizeMg = category === 'edible' && !cbdOnly ? doseOf(wording, traits.includes('drink')) : null;
+  const size = sizeGrams ? gramsText(sizeGrams) : sizeMg ? mgText(sizeMg) : null;
+  const brand = NO_BRAND.test(wording.brand.trim()) ? null : text.brand;
   return {
-    name: text.name,
-    brand: text.brand,
+    name: cardName(text.name, brand, size !== null),
+    brand,
     strain: text.strain,
     category,
-    grade: grade ?? (category === 'flower' ? 'whole' : null),
+    grade: gradeOf(traits, category),
     size: size ?? 'each',
-    sizeGrams: size && category !== 'edible' ? parseFloat(size) : null,
-    sizeMg: size && category === 'edible' ? parseFloat(size) : null,
+    sizeGrams,
+    sizeMg,
     traits,
-    cbdOnly: traits.includes('cbd') && !name.includes('thc'),
+    cbdOnly,
   };
 }

@@ -1,0 +1,52 @@
+import type { ItemText } from '../menu';
+import { foldText } from '../words';
+import { amountsIn, countIn, type Amount } from './amounts';
+
+/** No real field is longer. Reading no further bounds the time that any text can take. */
+export const MOST_READ = 240;
+
+/** An item's fields made plain, with the figures that they state. */
+export interface Wording {
+  name: string;
+  brand: string;
+  category: string;
+  subcategory: string;
+  strainType: string;
+  label: string;
+  inName: Amount[];
+  inLabel: Amount[];
+  count: number | null;
+  thcMg: number | null;
+}
+
+/** Lower case, with "⅛" as "1/8". The apostrophe stays in "10G's", which is a name and no weight. */
+export function plainText(text: string | null): string {
+  if (!text) return '';
+  const read = text.slice(0, MOST_READ);
+  if (/^[ -&(-_a-~]*$/.test(read)) return read.toLowerCase();
+  return foldText(read.replace(/[™®]/g, '').replace(/(\dg)['’]s/gi, '$1ees'))
+    .replace(/⁄/g, '/')
+    .slice(0, MOST_READ);
+}
+
+export function wordingOf(text: ItemText): Wording {
+  const name = plainText(text.name);
+  const label = plainText(text.sizeLabel).replace(/_/g, ' ');
+  return {
+    name,
+    brand: plainText(text.brand),
+    category: plainText(text.category),
+    subcategory: plainText(text.subcategory).replace(/[-_]/g, ' '),
+    strainType: plainText(text.strainType),
+    label,
+    inName: amountsIn(name),
+    inLabel: amountsInLabel(label),
+    count: countIn(name) ?? countIn(label),
+    thcMg: text.thcMg,
+  };
+}
+
+/** A field that holds nothing but a size may leave the ounce unsaid: "1/4", "half". */
+export function amountsInLabel(label: string): Amount[] {
+  return amountsIn(/^ *(?:1\/[24]|half|quarter) *$/.test(label) ? `${label.trim()} oz` : label);
+}
