@@ -18,13 +18,15 @@ type StoreRow = Omit<SavedStore, 'hours' | 'taxIncluded' | 'pricesIncludeTax' | 
   removed: number;
 };
 
-const SELECT_STORES = `
-  SELECT id, name, license_no AS licenseNo, address, city, zip, lat, lng, menu_url AS menuUrl,
-    coalesce(phone, provider_phone) AS phone, coalesce(nullif(hours, '[]'), provider_hours, '[]') AS hours,
+const selectStores = (phoneAndHours: string): string => `
+  SELECT id, name, license_no AS licenseNo, address, city, zip, lat, lng, menu_url AS menuUrl, ${phoneAndHours},
     tax_included AS taxIncluded, tax_included OR menu_includes_tax AS pricesIncludeTax,
     provider, menu_id AS menuId, api_url AS apiUrl, removed, revision,
     iif(removed, 'removed by the operator', license_problem) AS hiddenReason
   FROM stores`;
+const SELECT_STORES = selectStores(
+  "coalesce(phone, provider_phone) AS phone, coalesce(nullif(hours, '[]'), provider_hours, '[]') AS hours",
+);
 
 const fromRow = (row: StoreRow): SavedStore => ({
   ...row,
@@ -36,6 +38,14 @@ const fromRow = (row: StoreRow): SavedStore => ({
 
 export function listStores(db: Catalog): SavedStore[] {
   return db.prepare<[], StoreRow>(`${SELECT_STORES} ORDER BY id`).all().map(fromRow);
+}
+
+/** As the operator gave them, with no phone or hours filled in from a provider. */
+export function listStoreRecords(db: Catalog): SavedStore[] {
+  return db
+    .prepare<[], StoreRow>(`${selectStores('phone, hours')} ORDER BY id`)
+    .all()
+    .map(fromRow);
 }
 
 export function getStore(db: Catalog, id: string): SavedStore {
