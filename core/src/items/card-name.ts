@@ -10,24 +10,27 @@ const NOISE = anyOf(
   String.raw`(?:\b(?:thca?|cbd|tac|tc|t):? ?)?(?<![\d.])\d{1,3}(?:\.\d{1,3})? ?%(?: ?(?:thca?|tac)\b)?`,
   String.raw`\b[tc]\d{1,4}(?:\.\d{1,2})?mg\b|\bt\d{3,4}\b`,
   // Prices, batch numbers and notices.
-  String.raw`\$\d{1,4}(?:\.\d\d)?|#?\b(?:0\d{3,}|\d{5,})\b|\bwarning:.*|\((?:rec|med|au|adult.use|1 ?pk|single)\)|[™®©\ufe0f*]`,
+  String.raw`\$\d{1,4}(?:\.\d\d)?|#?\b(?:0\d{2,}|\d{5,})\b(?<![,.]\d+)|\bwarning:.*|\((?:rec|med|au|adult.use|1 ?pk|single)\)|[™®©*]|\ufe0f`,
   // Strain types as initials.
   String.raw`\((?:[ishc]|[ish][-/]?[ish]|hyb|ind|sat)(?:\)|$)`,
 );
 const SIZES = anyOf(
-  String.raw`(?:\bthc:? ?(?=\d))?(?<![a-z])${AMOUNT_PATTERN}(?!['’]s)(?: ?(?:each|ea|total)\b)?(?: ?disp\b)?`,
+  String.raw`(?:\bthc:? ?(?=\d))?(?<![a-z])${AMOUNT_PATTERN}(?!['’]s)(?: ?(?:each|ea|total|disp)\b)?`,
   SIZE_WORD_PATTERN,
 );
-const THC_DOSE = /(?<=\dmg) ?thc\b/gi;
+const THC_DOSE = /(?<=\dmg) ?thc\b(?![:/])/gi;
 const OTHER_CANNABINOID = /cb[dngc]|thcv/i;
 const COUNTS = anyOf(COUNT_PATTERN);
-const SEPARATORS = /[|•·~;_\n]|\s[-–—/:l]+(?=\s|$)|[-–—:,]\s|(?<=^|\))-|-(?=\(|$)|[()[\]{}]/;
+const SEPARATORS = /[|•·~;_\n()[\]{}]|\s[-–—/:l]+(?=\s|$)|[-–—:,]\s/;
 const STRAY = /^[\s.,:+&/–—-]+|(?:[\s,:+&/–—-]|\s\.)+$/g;
-const TRAILING_INITIALS = /(?:(?:^|\s)[ISHC])+$/;
+const TRAILING_INITIALS = /(?:^|\s(?=[ISH]))[ISHC](?: [ISHC])*$/;
 const STRAIN_TYPE_ONLY = /^(?:(?:indica|sativa|hybrid|dominant|dom)[ /-]?)+$/i;
 const FORM_ONLY =
   /^(?:flower|pre.?rolls?|vape|cart(?:ridge)?|gummies|edibles?|beverage|chocolate|concentrate|topical|tincture)$/i;
-const ACRONYM = /^(?:OG|GMO|RSO|AIO|MAC|AK|LA|BHO|THCA|XL|[^AEIOUY]+)$/;
+const ACRONYM = /^(?:OG|GMO|RSO|AIO|MAC|AK|LA|BHO|THCA|[^AEIOUY]+)$/;
+
+const decoded = (menuName: string): string =>
+  menuName.slice(0, MOST_READ).replace(/&(?:#39|amp|quot);/g, (entity) => ENTITIES[entity] ?? entity);
 
 function withoutShouting(name: string): string {
   if (/[a-z]/.test(name)) return name;
@@ -35,6 +38,30 @@ function withoutShouting(name: string): string {
     ACRONYM.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
   );
 }
+
+function takeApart(name: string, dropSizes: boolean): { parts: string[]; count: number } {
+  let count = 0;
+  const cut = (_: string, before?: string, after?: string): string => {
+    count ||= Number(before ?? after ?? 0);
+    return '|';
+  };
+  let text = name.replace(NOISE, '|');
+  if (dropSizes) {
+    if (!OTHER_CANNABINOID.test(text)) text = text.replace(THC_DOSE, '');
+    text = text.replace(SIZES, (size, before?: string, _figure?: string, _unit?: string, after?: string) =>
+      cut(size, before, after),
+    );
+  }
+  const parts = text
+    .replace(COUNTS, cut)
+    .split(SEPARATORS)
+    .map((part) => part.replace(/\s+/g, ' ').replace(STRAY, '').replace(TRAILING_INITIALS, ''))
+    .filter(Boolean);
+  return { parts, count };
+}
+
+/** The stretches of a menu's name between its separators, sizes, potency figures and codes. */
+export const nameParts = (menuName: string): string[] => takeApart(decoded(menuName), true).parts;
 
 /** A card shows the brand on a line of its own. */
 function withoutBrand(parts: string[], brand: string | null): string[] {
@@ -44,36 +71,23 @@ function withoutBrand(parts: string[], brand: string | null): string[] {
   return rest.some((part) => !FORM_ONLY.test(part)) ? rest : parts;
 }
 
+/** "Gummies | Sour Apple" reads better as "Sour Apple Gummies". */
+function inSpokenOrder([first = '', ...rest]: string[]): string {
+  const others = rest.join(' ');
+  if (!FORM_ONLY.test(first)) return `${first} ${others}`.trim();
+  return others.toLowerCase().includes(first.toLowerCase()) ? others : `${others} ${first}`.trim();
+}
+
 /** A name without potency figures, codes or separators. Its sizes stay only if the card has no size to show. */
 export function cardName(menuName: string, brand: string | null, hasSize: boolean): string {
-  const raw = menuName
-    .slice(0, MOST_READ)
-    .replace(/&(?:#39|amp|quot);/g, (entity) => ENTITIES[entity] ?? entity);
-  let text = withoutShouting(raw).replace(NOISE, ' ');
-  if (hasSize)
-    text = (OTHER_CANNABINOID.test(text) ? text : text.replace(THC_DOSE, '')).replace(
-      SIZES,
-      (size, times?: string) => (times ? ` ${times}pk ` : ' '),
-    );
-  let pack = '';
-  text = text.replace(COUNTS, (_, before?: string, after?: string) => {
-    const count = Number(before ?? after);
-    if (count > 1) pack = `${count}-pack`;
-    return ' ';
-  });
-
-  const parts = text
-    .split(SEPARATORS)
-    .map((part) => part.replace(/\s+/g, ' ').replace(STRAY, '').replace(TRAILING_INITIALS, ''))
-    .filter((part) => part && !STRAIN_TYPE_ONLY.test(part));
-  const [first = '', ...rest] = withoutBrand(parts, brand);
-  // "Gummies | Sour Apple" reads better as "Sour Apple Gummies".
-  const others = rest.join(' ');
-  const ordered = !FORM_ONLY.test(first)
-    ? [first, others]
-    : others.toLowerCase().includes(first.toLowerCase())
-      ? [others]
-      : [others, first];
-  const name = ordered.filter(Boolean).join(' ');
-  return name ? `${name} ${pack}`.trimEnd() : raw.trim();
+  const whole = withoutShouting(decoded(menuName));
+  const { parts, count } = takeApart(whole, hasSize);
+  const name = inSpokenOrder(
+    withoutBrand(
+      parts.filter((part) => !STRAIN_TYPE_ONLY.test(part)),
+      brand,
+    ),
+  );
+  if (!name) return whole.trim();
+  return count > 1 ? `${name} ${count}-pack` : name;
 }

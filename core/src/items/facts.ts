@@ -5,6 +5,7 @@ export const TRAITS = [
   'shake',
   'smalls',
   'infused',
+  'prepack',
   'cartridge',
   'disposable',
   'pod',

@@ -14,7 +14,7 @@ const GRADES: Sign[] = [
   {
     trait: 'shake',
     word: /(?<!milk |hand.)\b(?:shakes?|trim|grind|pre.?ground)\b/,
-    also: [['flower'], /\b(?:ground|grinds|milled|shredded|sugar leaf|ready.to.roll|trimmings)\b/],
+    also: [['flower'], /\b(?:ground|grinds|grnd|milled|shredded|sugar leaf|ready.to.roll|trimmings)\b/],
   },
   {
     trait: 'smalls',
@@ -31,6 +31,8 @@ const INFUSION: Sign = {
     /\b(?:(?:moon|sun) ?rocks?|snow ?balls?(?= flower)|hash ?holes?|rosin|live resin|bubble hash|kief|liquid diamonds?|(?:diamond|thca)[ -](?:coated|dusted))\b/,
   ],
 };
+
+const PREPACK: Sign = { trait: 'prepack', word: /\bpre.?pack/ };
 
 const VAPE_FORMS: Sign[] = [
   {
@@ -120,6 +122,7 @@ export function traitsOf(wording: Wording, category: Category): Trait[] {
   const traits = [
     ...read(GRADES, category === 'flower' ? filed : ''),
     ...read([INFUSION], isEdible ? '' : filed),
+    ...read([PREPACK]),
     ...vapeForms,
     ...edibleForms,
     ...extracts,
