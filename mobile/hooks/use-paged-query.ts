@@ -26,8 +26,9 @@ export function usePagedQuery<Page extends { nextCursor: string | null }>(
   const [pulled, setPulled] = useState(false);
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    // Not undefined, which the saved cache would give back as null.
+    initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   });
 
