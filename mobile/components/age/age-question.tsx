@@ -22,7 +22,7 @@ export function AgeQuestion({ onDecline }: { onDecline: () => void }): ReactElem
     <>
       <WelcomeHeader />
       <ScreenScroll>
-        <Hero eyebrow="Metro Detroit dispensaries" title="Know the price before you drive" icon="pricetags" />
+        <Hero eyebrow="Metro Detroit dispensaries" title="Find it for less, close by" icon="pricetags" />
         <NoticeList notices={[NOTICES.adultsOnly, NOTICES.informationOnly, NOTICES.noAffiliation]} />
         <View style={styles.answers}>
           {saveFailed && <SaveFailure />}

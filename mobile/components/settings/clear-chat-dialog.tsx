@@ -35,7 +35,7 @@ export function ClearChatDialog({ onClose }: { onClose: () => void }): ReactElem
           {saveFailed && <SaveFailure />}
           <View style={styles.answers}>
             <Button label="Cancel" kind="secondary" onPress={onClose} style={styles.answer} />
-            <Button label="Clear" kind="danger" onPress={clear} style={styles.answer} />
+            <Button label="Delete" kind="danger" onPress={clear} style={styles.answer} />
           </View>
         </Card>
       </ScrollView>
