@@ -9,10 +9,12 @@ interface Props {
   deal: Deal;
   now: Instant;
   moreCount?: number;
+  /** Never cut the store's words short. */
+  inFull?: boolean;
 }
 
 /** What a deal comes to, when it runs, and the store's own words for it. */
-export function DealTerms({ deal, now, moreCount = 0 }: Props): ReactElement {
+export function DealTerms({ deal, now, moreCount = 0, inFull }: Props): ReactElement {
   const notes = [
     describeDealTime(deal, now),
     deal.usualPrice && 'Usual price here',
@@ -32,7 +34,7 @@ export function DealTerms({ deal, now, moreCount = 0 }: Props): ReactElement {
       )}
       {storeWords && (
         // Words that we could not work out may end in a condition, so those are never cut short.
-        <Text variant="small" tone="muted" numberOfLines={deal.summary === null ? undefined : 2}>
+        <Text variant="small" tone="muted" numberOfLines={inFull || deal.summary === null ? undefined : 2}>
           “{storeWords}”
         </Text>
       )}

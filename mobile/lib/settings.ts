@@ -5,7 +5,7 @@ export interface Settings {
   ageConfirmed: boolean;
   locationMode: 'gps' | 'zip';
   zip: string | null;
-  /** The ZIP's centroid or the GPS point. */
+  /** The ZIP's centroid or the GPS point, already rounded. */
   lat: number | null;
   lng: number | null;
   radiusMi: RadiusMi;
@@ -35,13 +35,8 @@ export function readSettings(saved: unknown): Settings {
   return schema.isValidSync(saved, { strict: true }) ? saved : FIRST_SETTINGS;
 }
 
-/** Three decimals are about 100 m. */
-const blur = (degrees: number): number => Math.round(degrees * 1000) / 1000;
-
-/** All that a request says of where the shopper is. A ZIP's centroid is no secret, and goes as it is. */
-export function areaOf({ locationMode, lat, lng, radiusMi }: Settings): Area | null {
-  if (lat === null || lng === null) return null;
-  return locationMode === 'gps' ? { lat: blur(lat), lng: blur(lng), radiusMi } : { lat, lng, radiusMi };
+export function areaOf({ lat, lng, radiusMi }: Settings): Area | null {
+  return lat === null || lng === null ? null : { lat, lng, radiusMi };
 }
 
 export function placeNameOf({ locationMode, zip, lat }: Settings): string | null {

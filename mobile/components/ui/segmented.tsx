@@ -8,10 +8,15 @@ import type { ChoiceProps } from './chip-row';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
+interface Props<Value> extends ChoiceProps<Value> {
+  /** The choices are views of one thing, not a setting. */
+  tabs?: boolean;
+}
+
 /** A few choices that share one row. */
-export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactElement {
+export function Segmented<Value>({ label, choices, value, onChange, tabs }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {choices.map((choice) => {
         const selected = choice.value === value;
         const choose = (): void => {
@@ -21,8 +26,9 @@ export function Segmented<Value>({ label, choices, value, onChange }: ChoiceProp
         return (
           <Pressable
             key={choice.label}
-            role="radio"
-            aria-checked={selected}
+            {...(tabs
+              ? { role: 'tab', 'aria-selected': selected }
+              : { role: 'radio', 'aria-checked': selected })}
             aria-label={choice.label}
             onPress={choose}
             style={styles.target}
