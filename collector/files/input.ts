@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { stripVTControlCharacters } from 'node:util';
 
 export const MAX_FILE_MB = 20;
 const MAX_TOGETHER_MB = 100;
@@ -40,7 +41,8 @@ export function textOf({ name, bytes }: Input): string {
 
 /** One trimmed line, with nothing that could steer a terminal or reverse the text around it. */
 export function cleanText(text: string): string {
-  return text
+  if (!/[^ -~]| {2}/.test(text)) return text.trim();
+  return stripVTControlCharacters(text)
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -43,6 +43,11 @@ test('the required columns are enough, in any spelling', () => {
   assert.deepEqual(store, { ...STORE, name: 'New Name', address: '1 Main', ...unset });
 });
 
+test('numbers are read as data tools write them', () => {
+  const [store] = readBack([{ ...STORE, zip: '48226.0', lat: '4.2335E+01', menuId: '376.0' }]);
+  assert.deepEqual([store!.zip, store!.lat, store!.menuId], ['48226', 42.335, '376']);
+});
+
 test('a known store keeps what the file has no column for, and loses what it leaves empty', () => {
   assert.deepEqual(readStoresFile(saved(BARE), [STORE]), [{ ...STORE, name: 'New Name', address: '1 Main' }]);
   assert.equal(readBack([{ ...STORE, phone: null }], [STORE])[0]!.phone, null);
@@ -71,7 +76,7 @@ test('one bad row refuses the file, naming its line and column', () => {
 });
 
 test('one licence is one store, in the file and against the known stores', () => {
-  const twin = { ...OTHER, licenseNo: 'au-r-000123' };
+  const twin = { ...OTHER, licenseNo: 'au r 000123' };
   assert.throws(() => readBack([STORE, twin]), /line 3, column license_no: .* is already store gratiot/);
   assert.throws(() => readBack([twin], [STORE]), /is already store gratiot/);
   assert.equal(readBack([twin], [{ ...STORE, removed: true } as StoreRecord]).length, 1);

@@ -1,7 +1,8 @@
 import { isInMichigan, isWebLink, lookUpZip } from '@eighth-mile/core';
 import { z } from 'zod';
+import { licenseNumberOf } from '../../catalog/licenses';
 import { PROVIDERS, STORE_ID_PATTERN, type StoreRecord } from '../../catalog/store-record';
-import { cell, cellAs, filledCell, linkCell } from './cells';
+import { cell, cellAs, filledCell, linkCell, SCIENTIFIC, withoutPointZero } from './cells';
 import { formatHours, parseHours } from './hours-cell';
 import { summarize, type Input } from './input';
 import { readPhone } from './phone';
@@ -15,7 +16,7 @@ const NOT_A_LINK = 'is not an address that starts with http:// or https://';
 
 function readDegrees(text: string): number | undefined {
   const plain = text.replace('−', '-').replace(',', '.');
-  return /^[+-]?\d{1,3}(\.\d+)?$/.test(plain) ? Number(plain) : undefined;
+  return /^[+-]?\d{1,3}(\.\d+)?$/.test(plain) || SCIENTIFIC.test(plain) ? Number(plain) : undefined;
 }
 
 function readYesOrNo(text: string): boolean | undefined {
@@ -32,11 +33,11 @@ const storeRow = z.object({
   ),
   name: filledCell,
   license_no: filledCell
-    .transform((text) => text.toUpperCase().replace(/[\s–—-]+/g, '-'))
-    .refine((license) => !license.startsWith('PC-'), 'is a medical licence, not an adult-use one'),
+    .transform((text) => licenseNumberOf({ licenseNo: text.toUpperCase() }))
+    .refine((license) => !/^PC\W?\d/.test(license), 'is a medical licence, not an adult-use one'),
   address: filledCell,
   city: filledCell,
-  zip: cellAs((text) => lookUpZip(text).found?.zip, 'is not a Michigan ZIP'),
+  zip: cellAs((text) => lookUpZip(withoutPointZero(text)).found?.zip, 'is not a Michigan ZIP'),
   lat: degrees,
   lng: degrees,
   menu_url: linkCell.refine(isWebLink, NOT_A_LINK),
@@ -50,7 +51,7 @@ const storeRow = z.object({
     (text) => (text ? PROVIDERS.find((name) => name === text.toLowerCase()) : null),
     `is not one of ${PROVIDERS.join(', ')}`,
   ),
-  menu_id: cell.regex(/^(\w[\w.-]*)?$/, "is not a provider's id or slug"),
+  menu_id: cell.regex(/^(\w[\w.-]*)?$/, "is not a provider's id or slug").transform(withoutPointZero),
   api_url: linkCell.refine((text) => !text || isWebLink(text), NOT_A_LINK),
 });
 

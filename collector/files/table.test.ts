@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { cleanText, MAX_FILE_MB, readInput } from './input';
+import { cleanText, MAX_FILE_MB, readInput, readInputs } from './input';
 import { MAX_ROWS, readTable, writeTable } from './table';
 import { saved } from './testing/input';
 
@@ -67,6 +67,7 @@ test('what is no such table is refused, with the cause', () => {
   assert.throws(() => read('name;cost\nFern;1'), /the header lacks the column list_price/);
   assert.throws(() => read('<html></html>'), /no header row with the columns name, list_price/);
   assert.throws(() => read('name,list_price,List price\n'), /two columns are named list_price/);
+  assert.throws(() => read(`name,list_price\n${','.repeat(50_001)}`), /line 2 is over the limit/);
   const latin = { name: 'file', bytes: Buffer.from('name,list_price\nCrème,2', 'latin1') };
   assert.throws(() => readTable(latin, COLUMNS), /not UTF-8/);
 });
@@ -87,6 +88,8 @@ test('a file that is missing, a folder or too large is refused unread', (context
   writeFileSync(file, '');
   truncateSync(file, MAX_FILE_MB * 2 ** 20 + 1);
   assert.throws(() => readInput(file), /over the limit of 20 MB/);
+  truncateSync(file, MAX_FILE_MB * 2 ** 20);
+  assert.throws(() => readInputs(Array(6).fill(file)), /together are over the limit of 100 MB/);
 });
 
 test('a written table starts no cell with a formula, and reads back the same', () => {

@@ -4,9 +4,8 @@ import type { ZodType } from 'zod';
 import { cleanText, quoted, textOf, type Input } from './input';
 
 export const MAX_ROWS = 50_000;
-const MAX_COLUMNS = 200;
 const MAX_LINES_ABOVE_HEADER = 50;
-const MAX_HEADER_LENGTH = 10_000;
+const MAX_LINE_LENGTH = 50_000;
 const DELIMITERS = [',', ';', '\t'];
 
 /** Column names match whatever their case, spaces and punctuation. */
@@ -34,13 +33,14 @@ interface Line {
   cells: string[];
 }
 
+const spelled = (limit: number): string => limit.toLocaleString('en-US');
 const keyOf = (column: string): string => column.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 function findHeader(name: string, lines: string[], required: readonly string[]) {
   let missing = required;
   for (const [index, line] of lines.slice(0, MAX_LINES_ABOVE_HEADER + 1).entries()) {
     for (const delimiter of DELIMITERS) {
-      const keys = line.slice(0, MAX_HEADER_LENGTH).split(delimiter).map(keyOf);
+      const keys = line.split(delimiter).map(keyOf);
       const lacking = required.filter((column) => !keys.includes(keyOf(column)));
       if (lacking.length === 0) return { index, delimiter };
       if (lacking.length < missing.length) missing = lacking;
@@ -90,15 +90,20 @@ const unguardFormula = (text: string): string => (FORMULA_START.test(text) ? tex
 /** Reads CSV as people save it. Throws one line, naming the file, if it is no such table at all. */
 export function readTable<C extends string>(input: Input, { required, optional = [] }: Columns<C>): Table<C> {
   const { name } = input;
-  const lines = textOf(input).split(/\r*\n|\r/, MAX_ROWS + MAX_LINES_ABOVE_HEADER + 3);
+  const lines = textOf(input).split(/\r{0,2}\n|\r/, MAX_ROWS + MAX_LINES_ABOVE_HEADER + 3);
   if (lines.every((line) => !line.trim())) throw new Error(`${name}: the file is empty`);
+  const longLine = lines.findIndex((line) => line.length > MAX_LINE_LENGTH) + 1;
+  if (longLine)
+    throw new Error(
+      `${name}: not CSV, or line ${longLine} is over the limit of ${spelled(MAX_LINE_LENGTH)} characters`,
+    );
   const { index, delimiter } = findHeader(name, lines, required);
   const endsInNewline = lines.at(-1) === '';
   if (lines.length - index - Number(endsInNewline) > MAX_ROWS + 1) {
-    throw new Error(`${name}: over the limit of ${MAX_ROWS.toLocaleString('en-US')} lines`);
+    throw new Error(`${name}: over the limit of ${spelled(MAX_ROWS)} lines`);
   }
   const [header, ...body] = splitLines(name, lines.slice(index).join('\n'), delimiter, index);
-  const keys = header?.cells.slice(0, MAX_COLUMNS).map(keyOf) ?? [];
+  const keys = header?.cells.map(keyOf) ?? [];
   const places = [...required, ...optional].map((column) => [column, keys.indexOf(keyOf(column))] as const);
   for (const [column, place] of places) {
     if (place !== keys.lastIndexOf(keyOf(column)))

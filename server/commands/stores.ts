@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { checkStoreLicenses } from '../../catalog/licenses';
-import { listStores, removeStore, saveStores } from '../../catalog/stores';
+import { listStoreRecords, listStores, removeStore, saveStores } from '../../catalog/stores';
 import { readInput } from '../../collector/files/input';
 import { readStoresFile } from '../../collector/files/stores-file';
 import { openForWriting, print } from './common';
@@ -9,7 +9,7 @@ function importStores(file: string, _options: unknown, command: Command): void {
   const input = readInput(file);
   const db = openForWriting(command);
   try {
-    const known = listStores(db);
+    const known = listStoreRecords(db);
     const stores = readStoresFile(input, known);
     db.transaction(() => {
       saveStores(db, stores);

@@ -1,6 +1,14 @@
 import { foldText, type MenuOffer } from '@eighth-mile/core';
 import { z } from 'zod';
-import { cell, cellAs, filledCell, linkCell, optionalCell } from '../../files/cells';
+import {
+  cell,
+  cellAs,
+  filledCell,
+  linkCell,
+  optionalCell,
+  SCIENTIFIC,
+  withoutPointZero,
+} from '../../files/cells';
 import type { Input } from '../../files/input';
 import { parseRow, readTable } from '../../files/table';
 import type { MenuProvider, MenuReading } from '../provider';
@@ -12,6 +20,15 @@ const COLUMNS = {
   optional: ['item_id', 'brand', 'subcategory', 'strain', 'size', 'original_price', 'url', 'deal'],
 } as const;
 
+/** What a spreadsheet makes of a bare "1/8". */
+const DATE = /^(\d\d?-jan|jan-\d\d?|\d\d?\/\d\d?\/\d{2,4}|\d{4}-\d\d-\d\d)$/i;
+
+/** The same however an editor has restyled the quotes and dashes, so that the item keeps its history. */
+const idFromName = (brand: string | null, name: string): string =>
+  foldText(`${brand ?? ''}|${name}`)
+    .replace(/[–—]/g, '-')
+    .replace(/[“”]/g, '"');
+
 const price = cellAs(readPrice, 'is not a price such as 20, $19.99 or 1,200.00');
 const offerRow = z.object({ deal: filledCell });
 
@@ -20,18 +37,24 @@ const itemRow = z
     name: filledCell,
     category: cell,
     price,
-    item_id: cell.refine((id) => !/^\d[.,]\d+E\+\d+$/i.test(id), 'is an id that a spreadsheet has rounded'),
+    item_id: cell.refine(
+      (id) => !SCIENTIFIC.test(id.replace(',', '.')),
+      'is an id that a spreadsheet has rounded',
+    ),
     brand: optionalCell,
     subcategory: optionalCell,
     strain: optionalCell,
-    size: optionalCell,
+    size: optionalCell.refine(
+      (size) => !DATE.test(size ?? ''),
+      'is a size that a spreadsheet has made a date. Write 1/8 oz, not 1/8',
+    ),
     original_price: price,
     url: linkCell,
     deal: cell,
   })
   .transform(({ item_id, size, price, original_price, url, deal, ...text }): Candidate => ({
     ...text,
-    itemId: item_id || foldText(`${text.brand ?? ''}|${text.name}`),
+    itemId: withoutPointZero(item_id) || idFromName(text.brand, text.name),
     variantId: null,
     strainType: null,
     sizeLabel: size,

@@ -1,4 +1,5 @@
 import { toCents, type Cents } from '@eighth-mile/core';
+import { SCIENTIFIC } from '../../files/cells';
 
 const NO_PRICE = /^(|[-–—]|n\/?a|tbd|call|sold out|out of stock)$/i;
 const WITH_POINT = /^(\d*|\d{1,3}(,\d{3})+)(\.\d+)?$/;
@@ -11,6 +12,7 @@ export function readPrice(cell: string): Cents | null | undefined {
   if (NO_PRICE.test(cell)) return null;
   const digits = cell.replace(/^(US)?\$ ?|^USD ?| ?(\$|USD)$/gi, '');
   if (!digits || AMBIGUOUS.test(digits)) return undefined;
+  if (SCIENTIFIC.test(digits)) return digits.startsWith('-') ? undefined : toCents(Number(digits));
   if (WITH_POINT.test(digits)) return toCents(Number(digits.replaceAll(',', '')));
   return WITH_COMMA.test(digits) ? toCents(Number(digits.replaceAll('.', '').replace(',', '.'))) : undefined;
 }
