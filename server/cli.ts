@@ -2,9 +2,15 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import * as ask from './commands/ask';
 import * as backup from './commands/backup';
+import * as collect from './commands/collect';
 import { dbOption, plainLine, remark } from './commands/common';
+import * as discover from './commands/discover';
 import * as exportListings from './commands/export';
+import * as licenses from './commands/licenses';
+import * as menus from './commands/menus';
 import * as serve from './commands/serve';
+import * as stores from './commands/stores';
+import * as status from './commands/status';
 
 const program = new Command('eighth-mile')
   .description('Where a cannabis product is cheapest today in metro Detroit')
@@ -13,7 +19,8 @@ const program = new Command('eighth-mile')
   .configureHelp({ showGlobalOptions: true })
   .configureOutput({ outputError: (text, write) => write(`${plainLine(text).trim()}\n`) });
 
-for (const command of [serve, ask, exportListings, backup]) command.register(program);
+for (const command of [serve, licenses, discover, collect, status, ask, exportListings, backup])
+  command.register(program);
 
 function fail(error: unknown): void {
   remark(`error: ${error instanceof Error ? error.message : String(error)}`);
