@@ -1,5 +1,5 @@
 import { isOpen, MINUTE_MS } from '@eighth-mile/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { everyDay } from './map/testing/stores';
 import { openingStatus } from './opening-status';
 

@@ -51,7 +51,7 @@ function SizePicker({ filter, onChange }: Props): ReactElement {
 }
 
 export function FilterBar({ filter, onChange }: Props): ReactElement {
-  const { category, noShake, openNow } = filter;
+  const { category, noShake } = filter;
   return (
     <>
       <ChipRow
@@ -62,7 +62,7 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
       />
       <ScrollView key={category} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
         <View style={styles.row}>
-          {SIZES[category].length > 0 && <SizePicker filter={filter} onChange={onChange} />}
+          <SizePicker filter={filter} onChange={onChange} />
           {category === 'flower' && (
             <Chip
               role="checkbox"
@@ -71,48 +71,36 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
               onPress={() => onChange({ ...filter, noShake: !noShake })}
             />
           )}
-          <Chip
-            role="checkbox"
-            label="Open now"
-            selected={openNow}
-            onPress={() => onChange({ ...filter, openNow: !openNow })}
-          />
         </View>
       </ScrollView>
     </>
   );
 }
 
-interface QuestionProps {
+/** Stands in for the chips while the map answers a question from Ask. */
+export function QuestionBar({
+  question,
+  onDismiss,
+}: {
   question: string;
   onDismiss: () => void;
-  openNow: boolean;
-  onOpenNow: (openNow: boolean) => void;
-}
-
-/** Stands in for the chips, and is as tall, so that dismissing it does not move the map. */
-export function QuestionBar({ question, onDismiss, openNow, onOpenNow }: QuestionProps): ReactElement {
+}): ReactElement {
   return (
-    <>
-      <View style={styles.row}>
-        <Pressable
-          aria-label={`Dismiss “${question}”`}
-          onPress={onDismiss}
-          style={[styles.target, styles.shrinks]}
-        >
-          <View style={styles.question}>
-            <Icon name="chatbubble-ellipses" size={14} />
-            <Text variant="strong" numberOfLines={1} style={styles.shrinks}>
-              {question}
-            </Text>
-            <Icon name="close" size={16} />
-          </View>
-        </Pressable>
-      </View>
-      <View style={styles.row}>
-        <Chip role="checkbox" label="Open now" selected={openNow} onPress={() => onOpenNow(!openNow)} />
-      </View>
-    </>
+    <View style={styles.row}>
+      <Pressable
+        aria-label={`Dismiss “${question}”`}
+        onPress={onDismiss}
+        style={[styles.target, styles.shrinks]}
+      >
+        <View style={styles.question}>
+          <Icon name="chatbubble-ellipses" size={14} />
+          <Text variant="strong" numberOfLines={1} style={styles.shrinks}>
+            {question}
+          </Text>
+          <Icon name="close" size={16} />
+        </View>
+      </Pressable>
+    </View>
   );
 }
 

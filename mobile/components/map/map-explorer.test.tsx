@@ -72,6 +72,14 @@ test('a merged pin zooms in, and the button comes back to the radius', async () 
   expect(pills()).toHaveLength(1);
 });
 
+test('the summary opens the cheapest store, even from inside a merged pin', async () => {
+  await openMap({ api: northlineAt(42.335, -83.07) });
+  await press('button', /See cheapest/);
+  expect(
+    within(screen.getByTestId('store-sheet')).getByRole('heading', { name: 'Lantern Leaf' }),
+  ).toBeOnTheScreen();
+});
+
 test('stores at one spot open as a short list', async () => {
   await openMap({ api: northlineAt(LANTERN.lat, LANTERN.lng) });
   await press('button', /^2 stores/);

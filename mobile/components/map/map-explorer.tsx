@@ -11,6 +11,7 @@ import type { Size } from '@/lib/map/camera';
 import { toStoresFilter, type MapFilter } from '@/lib/map/map-filter';
 
 import { FilterBar, QuestionBar } from './filter-bar';
+import { MapButton } from './map-button';
 import { MapNotice } from './map-notice';
 import { canDrawMap } from './map-surface';
 import { StoreList } from './store-list';
@@ -26,6 +27,8 @@ interface Props {
   onDismissQuestion: () => void;
 }
 
+const SHOW_LIST = { label: 'Show list', icon: 'list', caption: 'List', place: 'bottomRight' } as const;
+const SHOW_MAP = { label: 'Show map', icon: 'map', caption: 'Map', place: 'bottomCentre' } as const;
 const UNMEASURED: Size = { width: 0, height: 0 };
 /** Enough for the hours, the buttons and the matching item. */
 const TALLEST_SHEET = 420;
@@ -39,7 +42,10 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
   // A question starts without "Open now", so that its best pin is Ask's first card.
   const [openForQuestion, setOpenForQuestion] = useState(false);
   const storesFilter = toStoresFilter(filter, question);
-  const stores = useMapStores(area, storesFilter, question === null ? filter.openNow : openForQuestion);
+  const openNow = question === null ? filter.openNow : openForQuestion;
+  const setOpenNow = (open: boolean): void =>
+    question === null ? onFilter({ ...filter, openNow: open }) : setOpenForQuestion(open);
+  const stores = useMapStores(area, storesFilter, openNow);
   const [slow] = useDebounce(stores.status === 'loading', DIM_AFTER_MS);
   const [view, setView] = useState(UNMEASURED);
   const camera = useMapCamera(area, view);
@@ -69,10 +75,6 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
     const changed = layout.width !== view.width || layout.height !== view.height;
     if (changed && layout.height > 0) setView({ width: layout.width, height: layout.height });
   }
-  function toggleList(): void {
-    closeSheet();
-    setWantsList(!wantsList);
-  }
 
   return (
     <>
@@ -81,15 +83,14 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
         {question === null ? (
           <FilterBar filter={filter} onChange={onFilter} />
         ) : (
-          <QuestionBar
-            question={question}
-            onDismiss={onDismissQuestion}
-            openNow={openForQuestion}
-            onOpenNow={setOpenForQuestion}
-          />
+          <QuestionBar question={question} onDismiss={onDismissQuestion} />
         )}
-        <SummaryBar stores={stores} listed={listed} onToggle={canDrawMap() ? toggleList : undefined} />
+        <SummaryBar stores={stores} openNow={openNow} onOpenNow={setOpenNow} onSelect={selectOne} />
         <View testID="map-area" onLayout={measure} style={[styles.body, styles.stage]}>
+          {/* First, so that a screen reader meets it before the pins. */}
+          {canDrawMap() && selected.length === 0 && (
+            <MapButton {...(listed ? SHOW_MAP : SHOW_LIST)} onPress={() => setWantsList(!wantsList)} />
+          )}
           {!listed && view !== UNMEASURED && (
             <StoreMap
               area={area}
@@ -127,7 +128,7 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
   stage: { borderTopWidth: 1, borderTopColor: colors.border },
-  // Clear of the corner where Apple and Google sign their maps.
-  floating: { position: 'absolute', left: 0, right: 0, bottom: 24, pointerEvents: 'box-none' },
+  // Above the List button.
+  floating: { position: 'absolute', left: 0, right: 0, bottom: 52, pointerEvents: 'box-none' },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: `${colors.ground}80`, pointerEvents: 'none' },
 });

@@ -41,7 +41,7 @@ function NothingInRange({ stores: { ranked } }: { stores: MapStores }): ReactEle
       }
     : { label: 'Change location', onPress: () => router.push('/location') };
   const allClosed = ranked.some(({ store }) => store.cheapest);
-  const advice = allClosed ? 'Turn off “Open now” to see the rest.' : 'Try another size or category.';
+  const advice = allClosed ? 'Turn off “Open now” to see the rest.' : 'Try a broader search.';
   const body = ranked.length > 0 ? advice : 'Coverage is thickest around metro Detroit.';
   const subject = ranked.length === 0 ? 'No stores' : allClosed ? 'No open matches' : 'No matches';
   return (

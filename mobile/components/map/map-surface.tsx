@@ -99,8 +99,8 @@ export function MapSurface(props: SurfaceProps): ReactElement {
       >
         <HereView />
       </DrawnMarker>
-      {markersOf({ ...props, onPinPress: pressPin }).map(({ key, marker }) => (
-        <PinMarker key={key} {...marker} />
+      {markersOf(props).map(({ key, marker }) => (
+        <PinMarker key={key} {...marker} onPress={pressPin} />
       ))}
     </MapView>
   );

@@ -88,7 +88,7 @@ function Layers(props: OnMap<SurfaceProps>): ReactElement {
         <HereView />
       </LeafletMarker>
       {markersOf(props).map(({ key, marker }) => (
-        <PinMarker key={key} map={map} {...marker} />
+        <PinMarker key={key} map={map} {...marker} onPress={props.onPinPress} />
       ))}
     </>
   );

@@ -55,16 +55,18 @@ function Pill(props: Props): ReactElement {
           </Text>
         </View>
       </View>
-      {closed && (
-        <View style={[styles.badge, styles.closedBadge]}>
-          <Icon name="moon" tone="coral" size={9} />
-        </View>
-      )}
-      {stale && (
-        <View style={[styles.badge, styles.staleBadge]}>
-          <Icon name="time" tone="amber" size={12} />
-        </View>
-      )}
+      <View style={styles.warnings}>
+        {closed && (
+          <View style={styles.badge}>
+            <Icon name="moon" tone="coral" size={9} />
+          </View>
+        )}
+        {stale && (
+          <View style={styles.badge}>
+            <Icon name="time" tone="amber" size={12} />
+          </View>
+        )}
+      </View>
       {count > 1 && (
         <View style={[styles.badge, styles.countBadge]}>
           <Text allowFontScaling={false} style={styles.small}>
@@ -115,7 +117,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const round = { ...centred, borderRadius: radius.pill } as const;
 
 const styles = StyleSheet.create({
-  pillBox: { ...PILL_BOX, ...centred },
+  pillBox: { ...PILL_BOX, alignItems: 'center', justifyContent: 'flex-end' },
   pill: {
     ...centred,
     minWidth: 54,
@@ -132,7 +134,6 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     borderWidth: 1.5,
     minWidth: 62,
-    height: 39,
   },
   cheap: { backgroundColor: mapColors.cheapPill, borderColor: `${colors.mint}B3` },
   middling: {},
@@ -149,10 +150,15 @@ const styles = StyleSheet.create({
   longPrice: { fontSize: 12 },
   sizeLine: { flexDirection: 'row', alignItems: 'center', gap: 1, maxWidth: '100%' },
   small: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
-  badge: { ...round, position: 'absolute', minWidth: 15, height: 15, backgroundColor: colors.ground },
-  closedBadge: { top: 0, left: 0 },
-  staleBadge: { bottom: 0, left: 0 },
-  countBadge: { top: 0, right: 0, paddingHorizontal: 3, backgroundColor: mapColors.pillEdge },
+  badge: { ...round, minWidth: 14, height: 14, backgroundColor: colors.ground },
+  warnings: { position: 'absolute', top: 1, left: 2, flexDirection: 'row' },
+  countBadge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: 3,
+    backgroundColor: mapColors.pillEdge,
+  },
   dotBox: { ...DOT_TARGET, ...centred },
   dot: { ...round, width: 9, height: 9, backgroundColor: mapColors.label },
   closedDot: { backgroundColor: colors.ground, borderWidth: 1.5, borderColor: mapColors.label },

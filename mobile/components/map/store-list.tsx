@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { PriceNote } from '@/components/ui/price-note';
 import { Segmented } from '@/components/ui/segmented';
-import { space } from '@/constants/theme';
+import { space, TOUCH_TARGET } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
 import { byDistance, type MapStore } from '@/lib/map/map-stores';
 
@@ -38,5 +38,10 @@ export function StoreList({ ranked, onSelect }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.cardGap, padding: space.page, paddingTop: space.cardGap },
+  list: {
+    gap: space.cardGap,
+    padding: space.page,
+    paddingTop: space.cardGap,
+    paddingBottom: TOUCH_TARGET + space.page,
+  },
 });

@@ -8,17 +8,14 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Pressable } from '@/components/ui/pressable';
-import { colors, radius, space } from '@/constants/theme';
 import type { MapCamera } from '@/hooks/use-map-camera';
 import { reveal, type Size } from '@/lib/map/camera';
 import type { MapStore } from '@/lib/map/map-stores';
 import { cameraToSplit, layoutPins, layoutZoom, PILL_BOX, pinsNearView } from '@/lib/map/pin-layout';
 import { tickSelection } from '@/services/haptics';
 
+import { MapButton } from './map-button';
 import { MapSurface } from './map-surface';
 
 interface Props {
@@ -84,24 +81,8 @@ export function StoreMap({
         onGroundPress={() => onSelect([])}
       />
       {selectedId === null && (
-        <Pressable aria-label="Show the whole radius" onPress={camera.fitRadius} style={styles.recentre}>
-          <Icon name="locate" tone="violet" size={20} />
-        </Pressable>
+        <MapButton label="Show the whole radius" icon="locate" place="topRight" onPress={camera.fitRadius} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  recentre: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-});

@@ -4,36 +4,55 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { space } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import type { MapStores } from '@/hooks/use-map-stores';
 import { RANK_WORDS, type Rank } from '@/lib/map/pin-face';
 import { summaryLine } from '@/lib/map/summary-line';
+import { tickSelection } from '@/services/haptics';
 
 import { RankMark } from './rank-mark';
 
 interface Props {
   stores: MapStores;
-  listed: boolean;
-  /** Left out where there is no map to switch to. */
-  onToggle?: () => void;
+  openNow: boolean;
+  onOpenNow: (openNow: boolean) => void;
+  onSelect: (id: string) => void;
 }
 
 const WAITING_LINES = { loading: 'Finding prices…', unavailable: 'No prices for this view' };
 
-function legendOf({ ranked: [best] }: MapStores): Rank[] {
-  if (!best?.match) return [];
-  return best.tier ? ['best', 'cheap', 'dear'] : ['best'];
-}
+/** A longer line is set smaller, so that it doesn't wrap on a small phone and push the map down. */
+const LONGEST_FULL_SIZE_LINE = 40;
+const LEGEND: Rank[] = ['cheap', 'dear'];
 
-export function SummaryBar({ stores, listed, onToggle }: Props): ReactElement {
+/** A tap opens the cheapest store, which on the map may lie several zooms deep in a merged pin. */
+function Summary({ stores: { status, ranked }, onSelect }: Pick<Props, 'stores' | 'onSelect'>): ReactElement {
+  const line = status === 'ready' ? summaryLine(ranked) : WAITING_LINES[status];
+  const best = ranked[0]?.match ? ranked[0] : null;
+  const text = (
+    <Text
+      testID="map-summary"
+      aria-live="polite"
+      variant="strong"
+      style={[styles.summary, line.length > LONGEST_FULL_SIZE_LINE && styles.long]}
+    >
+      {line}
+    </Text>
+  );
+  if (!best) return <View style={styles.lines}>{text}</View>;
   return (
-    <View style={styles.bar}>
-      <View style={styles.lines}>
-        <Text testID="map-summary" role="status" aria-live="polite" variant="strong" style={styles.summary}>
-          {stores.status === 'ready' ? summaryLine(stores.ranked) : WAITING_LINES[stores.status]}
-        </Text>
-        <View style={styles.legend}>
-          {legendOf(stores).map((rank) => (
+    <Pressable onPress={() => onSelect(best.store.id)} style={styles.lines}>
+      {text}
+      <View style={styles.legend}>
+        <View style={styles.key}>
+          <RankMark rank="best" />
+          <Text variant="small" tone="mint">
+            See cheapest
+          </Text>
+          <Icon name="chevron-forward" tone="mint" size={11} />
+        </View>
+        {best.tier &&
+          LEGEND.map((rank) => (
             <View key={rank} aria-hidden style={styles.key}>
               <RankMark rank={rank} />
               <Text variant="small" tone="muted">
@@ -41,19 +60,35 @@ export function SummaryBar({ stores, listed, onToggle }: Props): ReactElement {
               </Text>
             </View>
           ))}
-          <Text variant="small" tone="muted">
-            Pre-tax prices
-          </Text>
-        </View>
+        <Text variant="small" tone="muted">
+          Pre-tax
+        </Text>
       </View>
-      {onToggle && (
-        <Pressable aria-label={listed ? 'Show map' : 'Show list'} onPress={onToggle} style={styles.toggle}>
-          <Icon name={listed ? 'map-outline' : 'list'} tone="violet" />
-          <Text variant="caps" tone="violet">
-            {listed ? 'Map' : 'List'}
-          </Text>
-        </Pressable>
-      )}
+    </Pressable>
+  );
+}
+
+export function SummaryBar({ stores, openNow, onOpenNow, onSelect }: Props): ReactElement {
+  const toggle = (): void => {
+    tickSelection();
+    onOpenNow(!openNow);
+  };
+  const tone = openNow ? 'text' : 'muted';
+  return (
+    <View style={styles.bar}>
+      <Summary stores={stores} onSelect={onSelect} />
+      <Pressable
+        role="checkbox"
+        aria-checked={openNow}
+        aria-label="Open now"
+        onPress={toggle}
+        style={[styles.toggle, openNow && styles.checked]}
+      >
+        <Icon name={openNow ? 'checkmark-circle' : 'time-outline'} tone={tone} size={16} />
+        <Text variant="strong" tone={tone} maxFontSizeMultiplier={1.5} style={styles.toggleLabel}>
+          Open now
+        </Text>
+      </Pressable>
     </View>
   );
 }
@@ -62,14 +97,25 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 48,
+    gap: space.xs,
     paddingLeft: space.page,
-    paddingRight: space.cardGap,
-    paddingBottom: space.xs,
+    paddingRight: space.sm,
+    paddingBottom: 6,
   },
-  lines: { flex: 1 },
+  lines: { flex: 1, justifyContent: 'center' },
+  long: { fontSize: 12 },
   summary: { letterSpacing: -0.35 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.cardGap },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  toggle: { alignItems: 'center', justifyContent: 'center' },
+  toggle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  checked: { backgroundColor: colors.action, borderColor: colors.glow },
+  toggleLabel: { fontSize: 11, lineHeight: 15 },
 });

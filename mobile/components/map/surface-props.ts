@@ -28,14 +28,13 @@ export interface MarkerProps extends PinFace, Point {
 export function markersOf({
   pins,
   selectedId,
-  onPinPress,
-}: SurfaceProps): { key: string; marker: MarkerProps }[] {
+}: SurfaceProps): { key: string; marker: Omit<MarkerProps, 'onPress'> }[] {
   return pins.map((pin) => {
     const { id, lat, lng } = pin.lead.store;
     const selected = pin.stores.some(({ store }) => store.id === selectedId);
     return {
       key: `${pin.lead.match ? 'pill' : 'dot'} ${id}`,
-      marker: { ...faceOf(pin), id, lat, lng, selected, onPress: onPinPress },
+      marker: { ...faceOf(pin), id, lat, lng, selected },
     };
   });
 }

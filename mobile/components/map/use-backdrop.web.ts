@@ -1,5 +1,13 @@
 import type { FeatureCollection } from 'geojson';
-import { canvas, geoJSON, layerGroup, type Map as LeafletMap, type PathOptions } from 'leaflet';
+import {
+  canvas,
+  geoJSON,
+  layerGroup,
+  rectangle,
+  type LatLngTuple,
+  type Map as LeafletMap,
+  type PathOptions,
+} from 'leaflet';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -15,6 +23,13 @@ const LAYER_STYLES = {
   roads: { color: mapColors.road, weight: 1 },
   freeways: { color: mapColors.freeway, weight: 1.5 },
 } satisfies Record<string, PathOptions>;
+
+const EXTENT: LatLngTuple[] = [
+  [41.6, -84.6],
+  [43.4, -82],
+];
+/** Faint frames of land, one over another, fade the ground out where the data is cut off. */
+const FADE_WEIGHTS = [4, 4, 4, 8, 12, 16, 20, 26, 32, 38, 44, 52, 60];
 
 type LayerName = keyof typeof LAYER_STYLES;
 type Backdrop = Record<LayerName, FeatureCollection> & {
@@ -41,7 +56,17 @@ export function useBackdrop(map: LeafletMap): Town[] {
     const layers = (Object.keys(LAYER_STYLES) as LayerName[]).map((name) =>
       geoJSON(backdrop[name], { style: { ...LAYER_STYLES[name], renderer }, interactive: false }),
     );
-    const ground = layerGroup(layers).addTo(map);
+    const fade = FADE_WEIGHTS.map((weight) =>
+      rectangle(EXTENT, {
+        renderer,
+        weight,
+        color: mapColors.land,
+        opacity: 0.2,
+        fill: false,
+        interactive: false,
+      }),
+    );
+    const ground = layerGroup([...layers, ...fade]).addTo(map);
     return () => {
       ground.remove();
       renderer.remove();

@@ -1,15 +1,13 @@
-import { openURL } from 'expo-linking';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 
 import { openMap, press } from '@/components/map/testing/map-screen';
 import { MARKET } from '@/testing/market';
 import { MemoryApiClient } from '@/testing/memory-api-client';
 import { passTime, renderApp } from '@/testing/render-app';
 
-// expo-router's test library mocks the rest of this module.
-const opened = jest.spyOn(require('expo-linking'), 'openURL');
+const opened = jest.spyOn(Linking, 'openURL');
 beforeEach(() => opened.mockReset().mockResolvedValue(true));
 
 const [LANTERN] = MARKET;
@@ -28,7 +26,7 @@ test('acceptance check 8: closed at 22:00 in Detroit; Call opens the dialer and 
     ios: 'https://maps.apple.com/?daddr=42.3315,-83.078&dirflg=d',
     android: 'geo:42.3315,-83.078?q=42.3315,-83.078(Lantern%20Leaf)',
   };
-  expect(jest.mocked(openURL).mock.calls).toEqual([['tel:+13135550101'], [directions[Platform.OS]]]);
+  expect(opened.mock.calls).toEqual([['tel:+13135550101'], [directions[Platform.OS]]]);
 });
 
 test('a store’s name and number stay text in those links', async () => {

@@ -25,7 +25,7 @@ export function StoreMatch({ id, stores, filter }: Props): ReactElement | null {
   return (
     <View style={styles.section}>
       <View>
-        <Text role="heading" variant="caps" tone="cyan" numberOfLines={2}>
+        <Text role="heading" variant="caps" tone="cyan" numberOfLines={2} style={styles.heading}>
           {describeFilter(filter)}
         </Text>
         {line && (
@@ -42,4 +42,8 @@ export function StoreMatch({ id, stores, filter }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: space.sm } });
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  // In capitals, 3.5g would read as 3.5G.
+  heading: { textTransform: 'none', fontSize: 12, letterSpacing: 0.2 },
+});

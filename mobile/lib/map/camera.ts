@@ -66,7 +66,7 @@ export function fitArea({ lat, lng, radiusMi }: Area, view: Size, margin: Size):
   return fitPlaces(corners.map(project), view, margin);
 }
 
-/** The smallest pan that brings a pin of `size` into the view above a sheet; null if it is there already. */
+/** The pan that brings a pin of `size` into the view above a sheet; null if it is there already. */
 export function reveal(
   place: Projected,
   size: Size,
@@ -76,7 +76,7 @@ export function reveal(
 ): Camera | null {
   const at = positionInView(place, camera, view);
   const shift = (position: number, inset: number, room: number): number =>
-    room < 2 * inset ? position - room / 2 : position - Math.min(room - inset, Math.max(inset, position));
+    position >= inset && position <= room - inset ? 0 : position - room / 2;
   const right = shift(at.x, size.width, view.width);
   const down = shift(at.y, size.height, view.height - sheetHeight);
   if (Math.abs(right) < 1 && Math.abs(down) < 1) return null;

@@ -1,5 +1,5 @@
 import { distanceMi, RADII_MI, seededRandom } from '@eighth-mile/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   fitArea,
   MAX_ZOOM,

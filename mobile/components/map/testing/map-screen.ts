@@ -16,10 +16,7 @@ export async function openMap({
   hasAndroidMapKey = true,
   ...launch
 }: Parameters<typeof renderApp>[0] & { hasAndroidMapKey?: boolean } = {}) {
-  Object.defineProperty(Constants, 'expoConfig', {
-    configurable: true,
-    value: { ...Constants.expoConfig, extra: { hasAndroidMapKey } },
-  });
+  Constants.expoConfig!.extra = { hasAndroidMapKey };
   const app = await renderApp({ url: '/map', ...launch });
   await layOutMap();
   return app;
