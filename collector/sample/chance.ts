@@ -1,0 +1,13 @@
+import { seededRandom, type Random } from '@eighth-mile/core';
+
+/** One seed from several numbers, so that each store, product and day has chances of its own. */
+export function seedOf(...parts: number[]): number {
+  return parts.reduce((seed, part) => Math.floor(seededRandom(seed ^ part).next() * 2 ** 32), 0);
+}
+
+export function shuffled<Item>(items: readonly Item[], random: Random): Item[] {
+  return items
+    .map((item) => ({ item, place: random.next() }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ item }) => item);
+}
