@@ -19,7 +19,18 @@ const program = new Command('eighth-mile')
   .configureHelp({ showGlobalOptions: true })
   .configureOutput({ outputError: (text, write) => write(`${plainLine(text).trim()}\n`) });
 
-for (const command of [serve, licenses, discover, collect, status, ask, exportListings, backup])
+for (const command of [
+  serve,
+  stores,
+  menus,
+  licenses,
+  discover,
+  collect,
+  status,
+  ask,
+  exportListings,
+  backup,
+])
   command.register(program);
 
 function fail(error: unknown): void {

@@ -4,7 +4,7 @@ import type { HostWaits } from '../../catalog/host-waits';
 import { quoted } from '../files/input';
 import { RefusedError, type ProviderRequest, type Requester } from '../providers/provider';
 import { messageOf } from '../providers/replies';
-import { ConnectionError, exchange, isChallenge, isSuccess, retryTimeOf, type HttpReply } from './exchange';
+import { ConnectionError, exchange, isChallenge, isSuccess, type HttpReply } from './exchange';
 import { HostQueue } from './host-queue';
 import { isThisMachine, userAgentFor, USUAL_MANNERS, type Manners } from './manners';
 
@@ -130,15 +130,13 @@ export class Guest {
     return this.send(request, place, this.manners.retryPausesMs.at(-1) ?? 0);
   }
 
-  /** A 429 holds the whole host: for its Retry-After, or else for `pauseMs`. */
   private send(request: ProviderRequest, place: number, pauseMs: number): Promise<HttpReply> {
     const { signal } = this.options;
     const queue = this.queueOf(new URL(request.url));
     const options = { ...this.manners, userAgent: this.userAgent, signal, onSent: () => queue.noteSent() };
     return queue.take(place, async () => {
       const reply = await exchange(request, options);
-      const until = retryTimeOf(reply, Date.now()) ?? (reply.status === 429 ? Date.now() + pauseMs : null);
-      if (until !== null && !isSuccess(reply)) queue.holdUntil(until);
+      queue.noteReply(reply, pauseMs);
       return reply;
     });
   }

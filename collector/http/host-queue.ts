@@ -1,17 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { dateOfDay, dayOf, formatClock, type Instant } from '@eighth-mile/core';
+import { dateOfDay, dayOf, formatClock } from '@eighth-mile/core';
 import PQueue from 'p-queue';
 import type { HostWaits } from '../../catalog/host-waits';
+import { isSuccess, retryTimeOf, type HttpReply } from './exchange';
 import type { Manners } from './manners';
 
 /** More than one, so that a store which hangs doesn't stop the others on its host. */
 const OPEN_REQUESTS = 4;
+/** Sitting out a 429 for each of a hundred stores would keep a run, and its lock, for hours. */
+const MOST_429S_IN_A_ROW = 10;
 
 /** Gives one host's requests their turns. */
 export class HostQueue {
   private readonly queue = new PQueue({ concurrency: OPEN_REQUESTS });
   private spacingMs: number;
   private lastSentAt = -Infinity;
+  private turnedAway = 0;
 
   constructor(
     private readonly host: string,
@@ -35,13 +39,18 @@ export class HostQueue {
     this.spacingMs = Math.max(this.spacingMs, spacingMs);
   }
 
-  holdUntil(until: Instant): void {
-    this.waits.set(this.host, Math.max(until, this.waits.get(this.host) ?? 0));
+  /** Retry-After holds the whole host. So does a 429 without one, for `pauseMs`. */
+  noteReply(reply: HttpReply, pauseMs: number): void {
+    const tooMany = reply.status === 429;
+    this.turnedAway = tooMany ? this.turnedAway + 1 : 0;
+    const until = retryTimeOf(reply, Date.now()) ?? (tooMany ? Date.now() + pauseMs : 0);
+    if (!isSuccess(reply) && until > (this.waits.get(this.host) ?? 0)) this.waits.set(this.host, until);
   }
 
   private async waitForTurn(): Promise<void> {
     for (;;) {
       this.signal?.throwIfAborted();
+      if (this.turnedAway >= MOST_429S_IN_A_ROW) throw new Error(`${this.host} keeps answering HTTP 429`);
       const until = this.waits.get(this.host) ?? 0;
       if (until - Date.now() > this.manners.longestWaitMs) {
         const time = `${formatClock(until)} on ${dateOfDay(dayOf(until))}`;
