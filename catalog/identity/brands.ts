@@ -1,0 +1,59 @@
+import { wordsOf } from '@eighth-mile/core';
+import { COMPANY_WORDS, TELLING_WORDS } from './lexicon';
+
+const JOINING_WORDS = new Set(['the', 'and', 'n']);
+const MOST_BRAND_WORDS = 5;
+
+export const nameWordsOf = (text: string): string[] =>
+  wordsOf(text.replace(/[™®]/g, '')).filter((word) => !JOINING_WORDS.has(word));
+
+/** Spaces and a plural make no difference: "Purple Bees" is "Purplebee's". */
+const keyOf = (words: readonly string[]): string => words.join('').replace(/s/g, '');
+
+function withoutCompanyWords(words: readonly string[]): readonly string[] {
+  let end = words.length;
+  while (end > 1 && COMPANY_WORDS.has(words[end - 1] ?? '')) end--;
+  // "Green Labs" and "Green Farms" have only a common word in common.
+  return words.slice(0, end === 1 && TELLING_WORDS.has(words[0] ?? '') ? 2 : end);
+}
+
+export interface Brand {
+  /** The same for every spelling of it. */
+  key: string;
+  /** How a name may repeat it: in full, by its first words or by its initials. */
+  mentions: Set<string>;
+}
+
+export function readBrand(text: string): Brand | null {
+  const words = nameWordsOf(text).slice(0, MOST_BRAND_WORDS);
+  const key = keyOf(withoutCompanyWords(words));
+  if (!key) return null;
+  const mentions = new Set(words.map((_, index) => keyOf(words.slice(0, index + 1))));
+  const [first = ''] = words;
+  if (words.length > 1 && TELLING_WORDS.has(first)) mentions.delete(keyOf([first]));
+  if (words.length > 2) mentions.add(keyOf(words.map((word) => word.charAt(0))));
+  return { key, mentions };
+}
+
+export interface Mention {
+  key: string;
+  /** How many words it takes up. */
+  length: number;
+}
+
+/** The longest of `keys` that `words` spell from `start` on, with any company words after it. */
+export function mentionAt(
+  words: readonly string[],
+  start: number,
+  keys: ReadonlySet<string>,
+): Mention | undefined {
+  for (let length = Math.min(MOST_BRAND_WORDS, words.length - start); length > 0; length--) {
+    const key = keyOf(words.slice(start, start + length));
+    if (!keys.has(key)) continue;
+    // A brand called "Cookies" is not named by "Animal Cookies".
+    if (start > 0 && length === 1 && TELLING_WORDS.has(words[start] ?? '')) continue;
+    while (COMPANY_WORDS.has(words[start + length] ?? '')) length++;
+    return { key, length };
+  }
+  return undefined;
+}
