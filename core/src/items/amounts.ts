@@ -20,7 +20,7 @@ const UNIT = String.raw`mgs?|milligrams?|g|gr|gms?|grams?|ozs?|ounces?`;
 
 /** "3.5g", "1/8 oz", "half gram", "10x20mg", "20mg x 10". */
 export const AMOUNT_PATTERN =
-  String.raw`(?:(?<![\d.])(\d{1,3}) ?(?:pk|pack|ct|pc)? ?[x×*] ?)?` +
+  String.raw`(?:(?<![\d.#])(\d{1,3}) ?(?:pk|pack|ct|pc)? ?[x×*] ?)?` +
   String.raw`(?<!\d)(${FRACTION}|${NUMBER})[ -]?(${UNIT})` +
   String.raw`(?: ?[x×*] ?(\d{1,3})(?![\d.]| ?m?g\b)|(?![a-z]))`;
 /** Sizes that need no number. A lone "half" or "quarter" is too often part of a name. */

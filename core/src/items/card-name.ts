@@ -1,5 +1,5 @@
 import { AMOUNT_PATTERN, COUNT_PATTERN, SIZE_WORD_PATTERN } from './amounts';
-import { MOST_READ } from './wording';
+import { MOST_READ, plainText, type Wording } from './wording';
 
 const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'), 'gi');
 
@@ -8,7 +8,7 @@ const ENTITIES: Record<string, string> = { '&#39;': "'", '&amp;': '&', '&quot;':
 const NOISE = anyOf(
   // Potency: "THC: 24.5%", "TC 25%", "T32.04%", "T95.4mg", "T413".
   String.raw`(?:\b(?:thca?|cbd|tac|tc|t):? ?)?(?<![\d.])\d{1,3}(?:\.\d{1,3})? ?%(?: ?(?:thca?|tac)\b)?`,
-  String.raw`\b[tc]\d{1,4}(?:\.\d{1,2})?mg\b|\bt\d{3,4}\b`,
+  String.raw`\b(?:t|c|cb[dng])\d{1,4}(?:\.\d{1,2})?mg\b|\bt\d{3,4}\b`,
   // Prices, batch numbers and notices.
   String.raw`\$\d{1,4}(?:\.\d\d)?|#?\b(?:0\d{2,}|\d{5,})\b(?<![,.]\d+)|\bwarning:.*|\((?:rec|med|au|adult.use|1 ?pk|single)\)|[™®©*]|\ufe0f`,
   // Strain types as initials.
@@ -26,14 +26,21 @@ const STRAY = /^[\s.,:+&/–—-]+|(?:[\s,:+&/–—-]|\s\.)+$/g;
 const TRAILING_INITIALS = /(?:^|\s(?=[ISH]))[ISHC](?: [ISHC])*$/;
 const STRAIN_TYPE_ONLY = /^(?:(?:indica|sativa|hybrid|dominant|dom)[ /-]?)+$/i;
 const FORM_ONLY =
-  /^(?:flower|pre.?rolls?|vape|cart(?:ridge)?|gummies|edibles?|beverage|chocolate|concentrate|topical|tincture)$/i;
+  /^(?:(?:(?:whole )?flower|pre.?rolls?|vape|cart(?:ridge)?|disposable|aio|gummies|edibles?|beverage|chocolate|concentrate|topical|tincture) ?)+$/i;
+/** "Cartridge-Pink Mango", but not "Pre-Roll" or "Do-Si-Dos". */
+const HYPHEN_BETWEEN_WORDS = /(?<=[a-z]{4})-(?=[A-Z][a-z]{2})/g;
+/** What a shopper would call the thing, where a name that is only a strain or a flavour leaves it to the subcategory. */
+const FORM =
+  /\b(?:(?:live |cured )?(?:r[eo]sin )?(?:shatter|badder|budder|wax|sugar|crumble|sauce|diamonds|kief|hash|cart(?:ridge)?|disposable|all.in.one|pod)|(?:live |cured )?r[eo]sin|gumm(?:y|ie)|chocolate|brownie|mint|lozenge|tincture|capsule|syrup|drink|lotion|balm|salve|patch(?:e)?|batter(?:y|ie)|paper|cone|wrap|grinder|lighter|pipe|bong|tray|deli)s?\b/;
+const OTHER_FORM =
+  /vap[eo]|pod|\bpen\b|\baio\b|\bbar\b|cookie|candy|chew|jellies|taffy|seltzer|soda|beverage|\brso\b|cream|oil\b/;
 const ACRONYM = /^(?:OG|GMO|RSO|AIO|MAC|AK|LA|BHO|THCA|[^AEIOUY]+)$/;
 
 const decoded = (menuName: string): string =>
   menuName.slice(0, MOST_READ).replace(/&(?:#39|amp|quot);/g, (entity) => ENTITIES[entity] ?? entity);
 
 function withoutShouting(name: string): string {
-  if (/[a-z]/.test(name)) return name;
+  if (/[a-z:/+]/.test(name) || !/[A-Z]{5}|[A-Z] [A-Z]/.test(name)) return name;
   return name.replace(/[A-Z][A-Z']+/g, (word) =>
     ACRONYM.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
   );
@@ -64,10 +71,8 @@ function takeApart(name: string, dropSizes: boolean): { parts: string[]; count: 
 export const nameParts = (menuName: string): string[] => takeApart(decoded(menuName), true).parts;
 
 /** A card shows the brand on a line of its own. */
-function withoutBrand(parts: string[], brand: string | null): string[] {
-  if (!brand) return parts;
-  const lower = brand.toLowerCase();
-  const rest = parts.filter((part) => part.toLowerCase() !== lower);
+function withoutBrand(parts: string[], brand: string): string[] {
+  const rest = brand ? parts.filter((part) => plainText(part) !== brand) : parts;
   return rest.some((part) => !FORM_ONLY.test(part)) ? rest : parts;
 }
 
@@ -78,16 +83,22 @@ function inSpokenOrder([first = '', ...rest]: string[]): string {
   return others.toLowerCase().includes(first.toLowerCase()) ? others : `${others} ${first}`.trim();
 }
 
+function missingForm({ name, subcategory }: Wording): string {
+  const form = FORM.exec(subcategory)?.[0];
+  if (!form || FORM.test(name) || OTHER_FORM.test(name)) return '';
+  const singular =
+    form === 'gummies' || form === 'diamonds'
+      ? form
+      : form.replace(/ies$/, 'y').replace(/(?<=ch)es$|(?<!paper|cone|wrap|mint|capsule|lozenge)s$/, '');
+  return singular.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
 /** A name without potency figures, codes or separators. Its sizes stay only if the card has no size to show. */
-export function cardName(menuName: string, brand: string | null, hasSize: boolean): string {
-  const whole = withoutShouting(decoded(menuName));
-  const { parts, count } = takeApart(whole, hasSize);
-  const name = inSpokenOrder(
-    withoutBrand(
-      parts.filter((part) => !STRAIN_TYPE_ONLY.test(part)),
-      brand,
-    ),
-  );
-  if (!name) return whole.trim();
-  return count > 1 ? `${name} ${count}-pack` : name;
+export function cardName(menuName: string, wording: Wording, hasSize: boolean): string {
+  const { parts, count } = takeApart(decoded(menuName).replace(HYPHEN_BETWEEN_WORDS, '|'), hasSize);
+  const spoken = parts.filter((part) => !STRAIN_TYPE_ONLY.test(part)).map(withoutShouting);
+  const name = inSpokenOrder(withoutBrand(spoken, wording.brand)) || decoded(menuName).trim();
+  return [name, missingForm(wording), count > 1 && spoken.length > 0 && `${count}-pack`]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,4 +1,5 @@
 import type { Category } from '../model';
+import { FLOWER_GRAMS } from './size-text';
 import type { Wording } from './wording';
 
 type Signs = readonly (readonly [Category, RegExp])[];
@@ -7,7 +8,7 @@ type Signs = readonly (readonly [Category, RegExp])[];
 const HEADINGS: Signs = [
   [
     'other',
-    /accessor|\bgear|apparel|merch|batter(?:y|ies)|paraphernalia|glass|papers|device|\bseed|clone|cultivation|\bpets?\b/,
+    /accessor|\bgear|apparel|merch|batter(?:y|ies)|push button|paraphernalia|glass|papers|device|\bseed|clone|cultivation|\bpets?\b/,
   ],
   ['preroll', /pre.?roll|joint|blunt(?! wrap)/],
   ['topical', /topical|transdermal|lotion|balm|salve|patch/],
@@ -46,7 +47,7 @@ const HINTS: Signs = [
 ];
 
 const HARDWARE =
-  /(?<!(?:with|w\/|\+|&|and|free|includes) ?)\b(?:batter(?:y|ies)|charger|lighter|grinder|rolling (?:papers?|tray)|empty|t.shirt|hoodie)\b/;
+  /(?<!(?:with|w\/|\+|&|and|free|includes) ?)\b(?:batter(?:y|ies)|charger|voltage|\d+ ?mah|lighter|grinder|rolling (?:papers?|tray)|empty|t.shirt|hoodie)\b/;
 const GEAR =
   /\b(?:papers|wraps?|cones|tips|tray|pipe|bong|rig|torch|hat|shirt|kit|device|vaporizer|seeds|clones?)\b/;
 const FOR_PETS = /\b(?:pets?|(?:dog|cat) (?:treats?|chews?)|cat.?nip)\b/;
@@ -61,7 +62,8 @@ function filedUnder({ category, subcategory }: Wording): Category | undefined {
   const heading = firstSign(HEADINGS, category);
   if (heading === 'other') return heading;
   const subheading = firstSign(HEADINGS, subcategory);
-  if (subheading === 'other' && !/batter(?:y|ies)|accessor/.test(subcategory)) return heading ?? subheading;
+  if (subheading === 'other' && !/batter(?:y|ies)|push button|accessor/.test(subcategory))
+    return heading ?? subheading;
   const isFiner =
     subheading === 'other' ||
     subheading === 'preroll' ||
@@ -107,7 +109,7 @@ const isWithin = (grams: number | undefined, least: number, most: number): boole
 function unfiled(wording: Wording, grams: number | undefined): Category {
   const { name, category } = wording;
   const named = firstSign(FORMS, name) ?? firstSign(HINTS, name);
-  const isFlowerBag = grams !== undefined && [3.5, 7, 14, 28].includes(grams);
+  const isFlowerBag = grams !== undefined && FLOWER_GRAMS.includes(grams);
   if (isFlowerBag && !category.includes('cbd') && !firstSign(FORMS, name) && named !== 'concentrate')
     return 'flower';
   if (named === 'edible' || named === 'topical') return named;

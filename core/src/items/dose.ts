@@ -19,7 +19,7 @@ export function isDoseOfOnePiece(mg: number, count: number): boolean {
 
 /** "CBD:THC 200:100mg" gives its figures in the order of its names. */
 function thcOfBlend(name: string): number | null {
-  const names = BLEND.exec(name)?.[0].split(/ ?[:\/] ?/);
+  const names = BLEND.exec(name)?.[0].split(/ ?[:/] ?/);
   const figures = names && BLEND_FIGURES.exec(name)?.[0].split(/[:/]/);
   if (!names || figures?.length !== names.length) return null;
   return parseFloat(figures[names.indexOf('thc')] ?? '') || null;
@@ -59,11 +59,18 @@ function doseOfField({ thcMg, count, inName }: Wording): number | null {
   return inName.some(({ of, value }) => of === 'other' && value === thcMg) ? null : thcMg;
 }
 
+/** In "2:1 CBN 200mg" the minor cannabinoid names the recipe, and the one figure is still the THC. */
+function doseOfRatio({ name, inName, count }: Wording): number | null {
+  const [dose, another] = inName.filter(({ unit }) => unit === 'mg');
+  if (!dose || another || !/\d:\d cb[ngc] \d/.test(name)) return null;
+  return doseAmong([{ ...dose, of: null }], count, []);
+}
+
 /** An edible's THC in the whole package, or null. */
 export function doseOf(wording: Wording, isDrink: boolean): number | null {
   const labelled = doseOfLabel(wording, isDrink);
   const named =
     thcOfBlend(wording.name) ?? doseAmong(wording.inName, wording.count, [labelled, wording.thcMg]);
-  const mg = named ?? labelled ?? doseOfField(wording);
+  const mg = named ?? labelled ?? doseOfField(wording) ?? doseOfRatio(wording);
   return mg && mg >= 1 && mg <= MOST_MG ? rounded(mg) : null;
 }

@@ -1,6 +1,6 @@
 import type { Category } from '../model';
-import type { Amount } from './amounts';
-import { rounded } from './size-text';
+import { amountsIn, type Amount } from './amounts';
+import { FLOWER_GRAMS, rounded } from './size-text';
 import type { Wording } from './wording';
 
 /** What one package can weigh. Michigan sells at most 2.5 oz at a time, so "12 oz" is a drink. */
@@ -11,7 +11,8 @@ const PLAUSIBLE_GRAMS: Partial<Record<Category, readonly [least: number, most: n
   concentrate: [0.25, 29],
 };
 /** The fixed slots of a menu service, which a store also uses for the odd weights between them. */
-const SLOT_GRAMS = [0.5, 1, 2, 3.5, 7, 14, 28];
+const SLOT_GRAMS = [0.5, 1, 2, ...FLOWER_GRAMS];
+const MOST_OF_LABEL = 28;
 const LIGHTEST_JOINT = 0.29;
 const LIGHTEST_JOINT_PACK = 0.8;
 
@@ -23,7 +24,7 @@ export function isWeightOfOneJoint(grams: number, count: number): boolean {
 }
 
 /** Oil is also sold as a round "500mg". An odd figure, or one of THC, is its potency. */
-export const isOilWeight = (mg: number): boolean => mg >= 250 && mg % 50 === 0;
+export const isOilWeight = (mg: number): boolean => mg % 500 === 0 || [250, 300, 350].includes(mg);
 
 function weightsAmong(amounts: Amount[], category: Category): Amount[] {
   const weights = amounts.filter(({ unit }) => unit === 'g');
@@ -32,6 +33,9 @@ function weightsAmong(amounts: Amount[], category: Category): Amount[] {
     .filter(({ value, of }) => of === null && isOilWeight(value))
     .map((amount) => ({ ...amount, value: amount.value / 1000 }));
 }
+
+/** The trade sells a millilitre of oil as a gram. */
+const oilVolumes = (name: string): Amount[] => amountsIn(name.replace(/(?<=\d ?)ml\b/, 'g'));
 
 interface Stated {
   grams: number;
@@ -56,7 +60,11 @@ function packageWeight(weights: Amount[], count: number | null, category: Catego
 
 /** The name and the size label both state a weight. */
 function reconcile(named: Stated, labelled: Stated, { count, inName }: Wording, category: Category): number {
-  if (named.certain || isAbout(named.grams, labelled.grams)) return named.grams;
+  if (isAbout(named.grams, labelled.grams)) return named.grams;
+  // In "Gelato 41 x 1g" the figure is the strain's.
+  if (named.certain) return named.grams > MOST_OF_LABEL * labelled.grams ? labelled.grams : named.grams;
+  const sum = inName.reduce((grams, { value }) => grams + value, 0);
+  if (isAbout(sum, labelled.grams)) return labelled.grams;
   if (labelled.certain || (count && isAbout(named.grams * count, labelled.grams))) return labelled.grams;
   if (count) return named.grams;
   // The name's first figure belongs to the strain, or it prices by the gram what is sold in larger sizes.
@@ -76,7 +84,9 @@ export function gramsOf(wording: Wording, category: Category): number | null {
     const stated = packageWeight(weightsAmong(amounts, category), wording.count, category);
     return stated && stated.grams >= range[0] && stated.grams <= range[1] ? stated : null;
   };
-  const named = read(wording.inName);
+  const named =
+    read(wording.inName) ??
+    (category === 'vape' && wording.inLabel.length === 0 ? read(oilVolumes(wording.name)) : null);
   const labelled = read(wording.inLabel);
   const grams =
     named && labelled ? reconcile(named, labelled, wording, category) : (named ?? labelled)?.grams;

@@ -9,23 +9,23 @@ import { gradeOf, isCbdOnly, traitsOf } from './traits';
 import { wordingOf } from './wording';
 
 /** Stored facts are read again when this changes. */
-export const ITEM_READER_VERSION = 3;
+export const ITEM_READER_VERSION = 4;
 
 const NO_BRAND = /^(?:n\/?a|none|no brand|unbranded|unknown|generic|other|accessories|-*)$/;
 
 export function readItem(text: ItemText): ItemFacts {
   const wording = wordingOf(text);
   const category = categoryOf(wording);
-  const traits = traitsOf(wording, category);
+  const sizeGrams = gramsOf(wording, category);
+  const traits = traitsOf(wording, category, sizeGrams);
   const cbdOnly = isCbdOnly(wording, category);
   if (cbdOnly && !traits.includes('cbd')) traits.push('cbd');
 
-  const sizeGrams = gramsOf(wording, category);
   const sizeMg = category === 'edible' && !cbdOnly ? doseOf(wording, traits.includes('drink')) : null;
   const size = sizeGrams ? gramsText(sizeGrams) : sizeMg ? mgText(sizeMg) : null;
   const brand = NO_BRAND.test(wording.brand.trim()) ? null : text.brand;
   return {
-    name: cardName(text.name, brand, size !== null),
+    name: cardName(text.name, wording, size !== null),
     brand,
     strain: text.strain,
     category,

@@ -28,7 +28,7 @@ const INFUSION: Sign = {
   word: /(?<!non.?)\binfused\b/,
   also: [
     ['flower', 'preroll'],
-    /\b(?:(?:moon|sun) ?rocks?|snow ?balls?(?= flower)|hash ?holes?|rosin|live resin|bubble hash|kief|liquid diamonds?|(?:diamond|thca)[ -](?:coated|dusted))\b/,
+    /\b(?:(?:moon|sun) ?rocks?|snow ?balls?(?= flower)|(?:hash|rosin) ?(?:holes?|rolls?)|(?:with|w\/|\+) ?[\d.g ]{0,5}(?:live )?(?:r[eo]sin|hash|kief)|live r[eo]sin|bubble hash|liquid diamonds?|(?:diamond|thca)[ -](?:coated|dusted))\b/,
   ],
 };
 
@@ -56,11 +56,11 @@ const EDIBLE_FORMS: Sign[] = [
   {
     trait: 'drink',
     word: /\b(?:drinks?|beverages?)\b/,
-    also: [['edible'], /\b(?:seltzers?|sparkling|shooters?)\b/],
+    also: [['edible'], /\b(?:seltzers?|shooters?)\b/],
   },
 ];
 /** Flavours as often as forms: Root Beer Soda Gummies. */
-const DRINK_HINT = /\b(?:soda|tea|water|tonic|shot|(?:fl |1[26] ?)oz)\b/;
+const DRINK_HINT = /\b(?:soda|sparkling|tea|water|tonic|shot|(?:fl |1[26] ?)oz)\b/;
 
 const EXTRACTS: Sign[] = [
   { trait: 'resin', word: /\b(?:resin|llr)\b/ },
@@ -70,9 +70,9 @@ const EXTRACTS: Sign[] = [
 ];
 
 const STRAIN_TYPES: Sign[] = [
-  { trait: 'indica', word: /\bindica\b|\((?:i|ind|i.?h|h.i)\)|(?<=[\d%g] )i(?= ?\(|$)/ },
-  { trait: 'sativa', word: /\bsativa\b|\((?:s|sat|s.?h|h.s)\)|(?<=[\d%g] )s(?= ?\(|$)/ },
-  { trait: 'hybrid', word: /\bhybrid\b|\((?:h|hyb|[is].?h|h.[is])\)|(?<=[\d%g] )h(?= ?\(|$)/ },
+  { trait: 'indica', word: /\bindica\b|\((?:i|ind|i.?h|h.i)\)|(?<= )i(?= ?\(|$)/ },
+  { trait: 'sativa', word: /\bsativa\b|\((?:s|sat|s.?h|h.s)\)|(?<= )s(?= ?\(|$)/ },
+  { trait: 'hybrid', word: /\bhybrid\b|\((?:h|hyb|[is].?h|h.[is])\)|(?<= )h(?= ?\(|$)/ },
 ];
 
 const RATIO = /\d ?(?::|to) ?\d|\bratio\b|\bbalanced?\b/;
@@ -106,7 +106,7 @@ export function isCbdOnly(
   return kind === 'flower' ? !/\bthc\b/.test(name) : !BESIDE_THC.test(name);
 }
 
-export function traitsOf(wording: Wording, category: Category): Trait[] {
+export function traitsOf(wording: Wording, category: Category, grams: number | null): Trait[] {
   const { name, subcategory, strainType } = wording;
   const filed = `${subcategory} ${wording.category}`;
   // Stores file carelessly, so a heading speaks only where the name is silent.
@@ -128,6 +128,9 @@ export function traitsOf(wording: Wording, category: Category): Trait[] {
     ...extracts,
     ...read(STRAIN_TYPES, `${strainType} ${filed}`),
   ];
+  // A donut is a heavy joint with a core of rosin, but a light one is a strain's name.
+  const isDonut = category === 'preroll' && /\bdonuts?\b/.test(name) && (grams ?? 0) > 1 && !wording.count;
+  if (isDonut && !traits.includes('infused')) traits.push('infused');
   if (isEdible && edibleForms.length === 0 && DRINK_HINT.test(name)) traits.push('drink');
   if (`${name} ${wording.brand} ${filed}`.includes('cbd')) traits.push('cbd');
   return traits;

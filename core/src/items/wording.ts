@@ -19,14 +19,12 @@ export interface Wording {
   thcMg: number | null;
 }
 
-/** Lower case, with "⅛" as "1/8". The apostrophe stays in "10G's", which is a name and no weight. */
+/** Folded as `foldText` does, with "⅛" as "1/8". */
 export function plainText(text: string | null): string {
   if (!text) return '';
   const read = text.slice(0, MOST_READ);
   if (/^[ -&(-_a-~]*$/.test(read)) return read.toLowerCase();
-  return foldText(read.replace(/[™®]/g, '').replace(/(\dg)['’]s/gi, '$1ees'))
-    .replace(/⁄/g, '/')
-    .slice(0, MOST_READ);
+  return foldText(read.replace(/[™®]/g, '')).replace(/⁄/g, '/').slice(0, MOST_READ);
 }
 
 export function wordingOf(text: ItemText): Wording {

@@ -1,7 +1,7 @@
 import { valueOf } from '../items/amounts';
 import { toCents } from '../money';
 import { FILLER, type Meaning, type Size } from './term';
-import { numberOf, Phrases, type Token } from './tokens';
+import { keyAt, numberOf, Phrases, type Token } from './tokens';
 
 export interface Found {
   meaning: Meaning;
@@ -44,9 +44,9 @@ const SPELLED: Record<string, number | undefined> = {
   sixty: 60,
   hundred: 100,
 };
+const MOST_OUNCES_SOLD = 2.5;
+const DRINK_OUNCES = [8, 12, 16];
 const FRACTION = /^(?:half|quarter|eighth|[13]\/[248])$/;
-
-const keyAt = (tokens: readonly Token[], at: number): string => tokens[at]?.key ?? '';
 
 function countAt(tokens: readonly Token[], at: number): number | null {
   const spelled = SPELLED[keyAt(tokens, at)];
@@ -59,13 +59,14 @@ const size: Reader = (tokens, at) => {
   const start = times ? at + 2 : at;
   const isFraction = FRACTION.test(keyAt(tokens, start));
   const figure = isFraction ? valueOf(keyAt(tokens, start)) : countAt(tokens, start);
-  if (!figure) return null;
+  // The 4 of "gg4 oz" or "h4g" is the name's.
+  if (!figure || (tokens[at]?.joined && /^[a-z]{1,3}$/.test(keyAt(tokens, at - 1)))) return null;
   const unitAt = start + 1 + (isFraction ? (BEFORE_UNIT.at(tokens, start + 1)?.length ?? 0) : 0);
   const unit = UNITS.at(tokens, unitAt);
   if (!unit) return null;
   if (unit.meaning === 'oz' && figure > 1) {
     const word = tokens[unitAt]?.text ?? '';
-    const isName = tokens[at]?.joined || (figure > 2.5 && !/^(?:8|12|16)$/.test(String(figure)));
+    const isName = figure > MOST_OUNCES_SOLD && !DRINK_OUNCES.includes(figure);
     if (isName || word.endsWith('s') || word === 'o') return null;
   }
   const meaning: Size = { type: 'size', value: figure * (times ?? 1), unit: unit.meaning };

@@ -53,6 +53,10 @@ function splitRefused(terms: readonly Term[]): { wanted: Term[]; refused: Trait[
   return { wanted, refused };
 }
 
+/** Whether a word only describes what follows it: "pipe dream", "glass tip joint". */
+const describes = (kind: Kind, next: Meaning | undefined): boolean =>
+  next?.type === 'name' || (kind.category === 'other' && next?.type === 'kind' && next.category !== 'other');
+
 /** The term that says which category is wanted, if any does. */
 function headOf(terms: readonly Term[], size: Size | undefined): Kind | null {
   const hasName = terms.some(({ meaning }) => meaning.type === 'name');
@@ -62,7 +66,7 @@ function headOf(terms: readonly Term[], size: Size | undefined): Kind | null {
     if (meaning.type !== 'kind' || !meaning.category) continue;
     if (meaning.certainty === 'alone') {
       if (!alone || meaning.traits.length > 0 || meaning.words === 'typed') alone = meaning;
-    } else if (meaning.certainty === 'always' || terms[at + 1]?.meaning.type !== 'name') {
+    } else if (meaning.certainty === 'always' || !describes(meaning, terms[at + 1]?.meaning)) {
       if (!sure?.category || CATEGORY_RANK[meaning.category] >= CATEGORY_RANK[sure.category]) sure = meaning;
     }
   }

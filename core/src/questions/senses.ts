@@ -1,10 +1,12 @@
+import { FLOWER_GRAMS } from '../items/size-text';
+import { toCents } from '../money';
 import { FILLER, NAME, type Meaning, type Term } from './term';
 import { DISPOSABLE } from './vocabulary';
 
 const BEFORE_STORE = /^(?:which|what|whats|at|from|nearest|closest|local|open|my)$/;
 const AFTER_STORE =
   /^(?:near|nearby|near by|close|close by|has|have|with|that|sell|sells|selling|carry|carries|open|in|around)$/;
-const FLOWER_GRAMS = [3.5, 7, 14, 28];
+const UNSAID_GRAMS = [0.5, 1.5, 2.5, 3.5];
 const COMMON_MG = [50, 100, 200, 500, 1000];
 
 const isName = (term: Term | undefined): boolean => term?.meaning.type === 'name';
@@ -31,10 +33,10 @@ function senseOfDispo(terms: readonly Term[], at: number): Meaning {
 function senseOfNumber(value: number, terms: readonly Term[], at: number): Meaning {
   const next = terms[at + 1]?.meaning.type;
   const isSized = has(terms, ({ type }) => type === 'size');
-  if (!isSized && (value === 3.5 || (value % 1 !== 0 && value < 3)))
-    return { type: 'size', value, unit: 'g' };
+  if (!isSized && UNSAID_GRAMS.includes(value)) return { type: 'size', value, unit: 'g' };
   const isEdible = has(terms, (meaning) => meaning.type === 'kind' && meaning.category === 'edible');
-  if (!isSized && isEdible && COMMON_MG.includes(value)) return { type: 'size', value, unit: 'mg' };
+  if (!isSized && isEdible && next !== 'name' && COMMON_MG.includes(value))
+    return { type: 'size', value, unit: 'mg' };
   if (isName(terms[at - 1])) return NAME;
   // "2 jeeter carts" counts carts, but in "9 pound hammer" and "710 labs" the figure is the name's.
   if (next === 'name') return value <= 5 ? FILLER : NAME;
@@ -42,9 +44,19 @@ function senseOfNumber(value: number, terms: readonly Term[], at: number): Meani
   return value <= 20 || value === 420 ? FILLER : NAME;
 }
 
+const isBesideName = (terms: readonly Term[], at: number): boolean =>
+  isName(terms[at - 1]) || isName(terms[at + 1]);
+
 function senseOf({ meaning, text }: Term, terms: readonly Term[], at: number): Meaning {
   if (meaning.type === 'dispo') return senseOfDispo(terms, at);
   if (meaning.type === 'number') return senseOfNumber(meaning.value, terms, at);
+  if (meaning.type === 'everyday') {
+    const isAllThereIs = terms.every((term) => term.meaning.type === 'everyday');
+    return isAllThereIs || isBesideName(terms, at) ? NAME : FILLER;
+  }
+  if (text === 'o' && !isBesideName(terms, at) && terms[at + 1]?.meaning.type !== 'kind')
+    return { type: 'size', value: 1, unit: 'oz' };
+  if (text === 'dollar' && terms[at + 1]?.meaning.type === 'kind') return { type: 'price', most: toCents(1) };
   // "Reserve" is also a tier of flower: "private reserve".
   if (text === 'reserve' && (at === 0 || terms[at - 1]?.meaning.type === 'filler')) return { type: 'order' };
   return meaning;

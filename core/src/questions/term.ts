@@ -34,7 +34,7 @@ export type Meaning =
   | { type: 'intent'; intent: Intent; dealType?: DealType }
   | { type: 'stores'; name: string; ids: string[] }
   | { type: 'number'; value: number }
-  | { type: 'name' | 'filler' | 'not' | 'or' | 'noShake' | 'open' | 'order' | 'dispo' };
+  | { type: 'name' | 'everyday' | 'filler' | 'not' | 'or' | 'noShake' | 'open' | 'order' | 'dispo' };
 
 export interface Term {
   meaning: Meaning;

@@ -4,7 +4,7 @@ import { figureAt, plainNumberAt, type Found } from './figures';
 import type { QuestionContext } from './question';
 import { storesAt } from './store-names';
 import { FILLER, NAME, type Term } from './term';
-import { Phrases, tokensOf, type Token } from './tokens';
+import { keyAt, Phrases, tokensOf, type Token } from './tokens';
 import { VOCABULARY } from './vocabulary';
 
 const BEFORE_PLACE = new Set(['in', 'near', 'around', 'by', 'to']);
@@ -36,7 +36,7 @@ function placeAt(tokens: readonly Token[], at: number, context: QuestionContext)
   const place = PLACES.at(tokens, at);
   if (!place) return null;
   const isPlace =
-    BEFORE_PLACE.has(tokens[at - 1]?.key ?? '') ||
+    BEFORE_PLACE.has(keyAt(tokens, at - 1)) ||
     tokens.slice(at, at + place.length).some(({ key }) => !context.hasWord(key));
   return isPlace ? { meaning: FILLER, length: place.length } : null;
 }
@@ -60,7 +60,9 @@ export function termsOf(text: string, context: QuestionContext): Term[] {
       tokens[at] = mended(token, context);
       if (tokens[at] !== token) found = VOCABULARY.at(tokens, at);
     }
-    const { meaning, length } = found ?? { meaning: NAME, length: 1 };
+    const length = found?.length ?? 1;
+    const isUnlisted = found?.meaning.type === 'everyday' && !context.hasWord(token.key);
+    const meaning = isUnlisted ? FILLER : (found?.meaning ?? NAME);
     const typed = tokens
       .slice(at, at + length)
       .map((word) => word.text)

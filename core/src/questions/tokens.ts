@@ -29,6 +29,8 @@ export function tokensOf(text: string): Token[] {
   return tokens;
 }
 
+export const keyAt = (tokens: readonly Token[], at: number): string => tokens[at]?.key ?? '';
+
 /** Null unless the token is a plain number. */
 export function numberOf(token: Token | undefined): number | null {
   return token && /^[\d.]{1,7}$/.test(token.text) ? Number(token.text) : null;
@@ -38,13 +40,13 @@ export function numberOf(token: Token | undefined): number | null {
 export class Phrases<Meaning> {
   private readonly byFirstKey = new Map<string, { keys: string[]; meaning: Meaning }[]>();
 
-  /** `phrases` is a list with commas between. */
+  /** `phrases` is a list with commas between. A phrase that is added again takes its new meaning. */
   add(phrases: string, meaning: Meaning): this {
     for (const phrase of phrases.split(',')) {
       const keys = tokensOf(phrase).map(({ key }) => key);
       const [first] = keys;
       if (first === undefined) continue;
-      const known = [...(this.byFirstKey.get(first) ?? []), { keys, meaning }];
+      const known = [{ keys, meaning }, ...(this.byFirstKey.get(first) ?? [])];
       this.byFirstKey.set(
         first,
         known.sort((a, b) => b.keys.length - a.keys.length),

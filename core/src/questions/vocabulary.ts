@@ -1,6 +1,6 @@
 import type { Trait } from '../items';
 import type { Category, DealType, Intent } from '../model';
-import { FILLER_PHRASES } from './filler';
+import { EVERYDAY_PHRASES, FILLER_PHRASES } from './filler';
 import { FILLER, NAME, type Certainty, type Kind, type Meaning } from './term';
 import { Phrases } from './tokens';
 
@@ -35,6 +35,7 @@ const NAMES = `half baked, half and half, half moon, half pint, quarter pounder,
 
 export const VOCABULARY = new Phrases<Meaning>()
   .add(FILLER_PHRASES, FILLER)
+  .add(EVERYDAY_PHRASES, { type: 'everyday' })
   .add(NAMES, NAME)
   .add(
     'no, not, non, without, w/o, except, excluding, exclude, minus, skip, isnt, arent, dont want, other than',
@@ -69,10 +70,14 @@ export const VOCABULARY = new Phrases<Meaning>()
     intent('happy_hour'),
   )
 
-  .add('eighth, eigth, eith, eight of, an eight, 8th, 8ths, 1/8, 1/8th, 1/8ths, half quarter', ounces(1 / 8))
-  .add('quarter, quad, qtr, 1/4, 1/4th', ounces(1 / 4))
+  .add(
+    'eighth, eigth, eith, eight of, an eight, 8th, 8ths, 1/8, 1/8th, 1/8ths, half quarter, ball of, 8 ball of',
+    ounces(1 / 8),
+  )
+  .add('quarter, quad, qtr, a q, q of, 1/4, 1/4th', ounces(1 / 4))
   .add('half, halves, 1/2', ounces(1 / 2))
-  .add('ounce, oz, ozs, zip, zips, onion of, an o, full o, whole o', ounces(1))
+  .add('ounce, oz, ozs, zip, zips, an o, o of, full o, whole o', ounces(1))
+  .add('three and a half, three and a half grams', grams(3.5))
   .add('quarter pound, quarter lb, qp', ounces(4))
   .add('gram, a g, full gram, whole gram, full g, per g', grams(1))
 
@@ -132,14 +137,19 @@ export const VOCABULARY = new Phrases<Meaning>()
     named('concentrate', 'alone'),
   )
 
-  .add('topical, transdermal, pain cream, pain relief cream', kind('topical', 'always'))
+  .add(
+    'topical, transdermal, pain cream, pain relief cream, muscle cream, muscle gel',
+    kind('topical', 'always'),
+  )
   .add('lotion, balm, salve', named('topical', 'last'))
   .add('transdermal patch, transdermal patches', named('topical', 'always', 'patch'))
   .add('patch, patches', named('topical', 'alone', 'patch'))
+  .add('muscle rub, pain rub', named('topical', 'always', 'rub'))
   .add('cream, rub, roll on, bath bomb', named('topical', 'alone'))
 
   .add('accessory, gear, merch, apparel', kind('other', 'last'))
-  .add('battery, grinder, lighter, charger, ashtray', named('other', 'always'))
+  .add('battery, grinder, lighter, ashtray', named('other', 'always'))
+  .add('charger', named('other', 'alone'))
   .add('rolling paper', named('other', 'always', 'papers'))
   .add(
     'paper, cone, wrap, pipe, bong, rig, rigs, tray, torch, tip, tips, hat, hats, shirt, hoodie, seed, clone, dab tool',

@@ -1,16 +1,14 @@
 import { OUNCE_GRAMS } from '../items/amounts';
 import { isDoseOfOnePiece } from '../items/dose';
 import { isOilWeight, isWeightOfOneJoint } from '../items/grams';
-import { gramsText, mgText } from '../items/size-text';
+import { FLOWER_GRAMS, gramsText, mgText } from '../items/size-text';
 import type { Category } from '../model';
 import type { Size } from './term';
-
-const FLOWER_SIZES = ['3.5g', '7g', '14g', '28g'];
 
 /** The category that a size stands for when none is named: an eighth is flower, and 200 mg an edible. */
 export function categoryOfSize({ value, unit }: Size): Category | null {
   if (unit === 'mg') return 'edible';
-  return unit === 'oz' || FLOWER_SIZES.includes(gramsText(value)) ? 'flower' : null;
+  return unit === 'oz' || FLOWER_GRAMS.includes(parseFloat(gramsText(value))) ? 'flower' : null;
 }
 
 /** The size as listings spell it, read as their names are. Null where it measures no cannabis: a 12 oz drink. */

@@ -3,11 +3,14 @@ import { wordsOf } from '../../words';
 import type { Question, QuestionContext } from '../question';
 import { readQuestion } from '../read-question';
 
+/** The first was written before the reader, the others after it. */
+export const QUESTION_FILES = ['labelled-questions.tsv', 'later-questions.tsv'];
+
 const LISTED_WORDS = new Set(
   wordsOf(`blue dream runtz gelato 33 41 gg4 ak 47 wedding pound ice cream cake girl scout cookies half baked 9 hammer
     hash hole burger chocolate thai gummy buns jelly donut orange soda pipe seed junky flower power zip tie sour diesel
     apple moon rocks northern lights green crack light jeeter stiiizy wyld cbn deli prepack pack blunt brownie shatter
-    badder kief balm lotion patch battery papers grinder royal house`),
+    badder kief balm lotion patch battery papers grinder royal house super lemon haze`),
 );
 
 /** The invented market that the labelled questions are asked of. */
