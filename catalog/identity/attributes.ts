@@ -2,8 +2,10 @@ import { CANNABINOID, plainText, type ItemFacts, type Trait } from '@eighth-mile
 
 /** What sets items of one name apart. */
 export interface Attributes {
-  /** Silence here means plain: whole flower, not infused, no CBD, distillate. It must be equal. */
+  /** Silence here means plain: whole flower, not infused, no CBD. It must be equal. */
   kind: string;
+  /** What says that a vape's oil is not plain distillate: its name, or only the heading it is filed under. */
+  oil?: 'named' | 'filed';
   /** Silence here means that the store didn't say. Only two different statements conflict. */
   stated: Partial<Record<'form' | 'extract' | 'cure' | 'ratio' | 'cannabinoids' | 'type' | 'strain', string>>;
 }
@@ -11,6 +13,7 @@ export interface Attributes {
 export const RATIO = /(?<![\d.])\d{1,3}(?: ?: ?\d{1,3}){1,4}/g;
 const CANNABINOIDS = new RegExp(`(?<![a-z])(?:${CANNABINOID})(?![a-z])`, 'g');
 
+const NAMED_OIL = /\b(?:live|resin|rosin|llr|rso|feco)\b/;
 const INFUSION = /\b(?:hash|kief|diamond)(?=s?[ -]infused)/;
 
 const VAPE_FORMS: Trait[] = ['pod', 'disposable', 'cartridge'];
@@ -36,18 +39,18 @@ export function attributesOf(menuName: string, { category, grade, traits, cbdOnl
 
   const ratio = ratioIn(name);
   const others = [...new Set(name.match(CANNABINOIDS))].filter((found) => !/^thca?$/.test(found)).sort();
-  const isBlend = ratio !== undefined || others.length > 0 || /\bratio\b/.test(name);
+  const isBlend = ratio !== undefined || others.length > 0 || /\bratio\b|\bc[1-9][\d.]+mg/.test(name);
   const isLive = traits.includes('live');
-  const extract = first(EXTRACTS);
+  const extract = first(EXTRACTS) ?? (isLive && category === 'vape' ? 'resin' : undefined);
   const kind = [
     grade,
     category === 'flower' && grade === 'shake' && traits.includes('infused') && 'infused',
     cbdOnly ? 'cbd' : isBlend && 'blend',
-    category === 'vape' && (extract ?? (isLive && 'resin')),
     category === 'concentrate' && extract === 'rosin' && extract,
   ];
   return {
     kind: kind.filter(Boolean).join(' '),
+    oil: category === 'vape' && (extract || isLive) ? (NAMED_OIL.test(name) ? 'named' : 'filed') : undefined,
     stated: {
       form: first(category === 'vape' ? VAPE_FORMS : category === 'edible' ? EDIBLE_FORMS : []),
       extract: /\bdistillate\b/.test(name) ? 'distillate' : (extract ?? INFUSION.exec(name)?.[0]),
@@ -60,9 +63,12 @@ export function attributesOf(menuName: string, { category, grade, traits, cbdOnl
   };
 }
 
-export function attributesAgree(a: Attributes, b: Attributes): boolean {
+/** Within one product line, a heading that only one store files it under is no difference. */
+export function attributesAgree(a: Attributes, b: Attributes, isOneLine = false): boolean {
   const theirs: Record<string, string | undefined> = b.stated;
   return (
-    a.kind === b.kind && Object.entries(a.stated).every(([name, value]) => (theirs[name] ?? value) === value)
+    a.kind === b.kind &&
+    (!a.oil === !b.oil || (isOneLine && (a.oil ?? b.oil) === 'filed')) &&
+    Object.entries(a.stated).every(([name, value]) => (theirs[name] ?? value) === value)
   );
 }

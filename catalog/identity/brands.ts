@@ -1,5 +1,6 @@
 import { wordsOf } from '@eighth-mile/core';
 import { COMPANY_WORDS, TELLING_WORDS } from './lexicon';
+import { squash } from './likeness';
 
 const JOINING_WORDS = new Set(['the', 'and', 'n']);
 const MOST_BRAND_WORDS = 5;
@@ -7,8 +8,8 @@ const MOST_BRAND_WORDS = 5;
 export const nameWordsOf = (text: string): string[] =>
   wordsOf(text.replace(/[™®]/g, '')).filter((word) => !JOINING_WORDS.has(word));
 
-/** Spaces and a plural make no difference: "Purple Bees" is "Purplebee's". */
-const keyOf = (words: readonly string[]): string => words.join('').replace(/s/g, '');
+/** Spaces, a plural and a letter tripled or only doubled make no difference. */
+const keyOf = (words: readonly string[]): string => squash(words).replace(/([a-z])\1{2,}/g, '$1$1');
 
 function withoutCompanyWords(words: readonly string[]): readonly string[] {
   let end = words.length;

@@ -1,15 +1,16 @@
-import { attributesAgree, type Attributes } from './attributes';
+import { attributesAgree } from './attributes';
+import { decoderFor } from './codes';
+import type { Description } from './describe';
+import { groupBy } from './group-by';
 import { isRespelling, likenessKeys, squash } from './likeness';
 import { learnLines, splitLines } from './lines';
 import type { Placement } from './makers';
 
 /** One way in which stores describe something of a maker's. */
-export interface Spelling extends Attributes, Placement {
-  source: string;
-}
+export type Spelling = Description & Placement;
 
-/** Whether one store lists both at one size, which shows that they are two things. */
-type ListedTogether<S> = (a: S, b: S) => boolean;
+/** Whether one store lists one of each at one size, which shows that they are two things. */
+type ListedTogether<S> = (some: readonly S[], others: readonly S[]) => boolean;
 
 interface Variant<S extends Spelling = Spelling> {
   spelling: S;
@@ -22,15 +23,8 @@ const NAMES_TO_TRUST = 3;
 /** Bounds the work on a shelf of thousands of near-identical names. */
 const MOST_COMPARED = 64;
 
-export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
-
+const spellingsOf = <S extends Spelling>(variants: readonly Variant<S>[]): S[] =>
+  variants.map(({ spelling }) => spelling);
 const wordsIn = (phrases: readonly string[]): string[] => phrases.join(' ').split(' ');
 
 /** Groups by name, whatever the spacing. A name in several parts may have them in any order. */
@@ -60,9 +54,7 @@ function joinRespellings<S extends Spelling>(
       keys.flatMap((key) => heads.get(key) ?? []).filter((head) => isRespelling(words, head.words)),
     );
     const [head] = alike;
-    const isOther = (a: Variant<S>, b: Variant<S>): boolean =>
-      attributesAgree(a.spelling, b.spelling) && listedTogether(a.spelling, b.spelling);
-    if (head && alike.size === 1 && !head.group.some((a) => name.some((b) => isOther(a, b)))) {
+    if (head && alike.size === 1 && !listedTogether(spellingsOf(head.group), spellingsOf(name))) {
       head.group.push(...name);
       continue;
     }
@@ -103,30 +95,31 @@ const detailOf = ({ spelling, lineWords }: Variant): number =>
   Object.keys(spelling.stated).length + lineWords.length;
 
 /** Most detailed first, each variant joins the one product that it fits. One that fits several stays apart. */
-function splitByAttributes<S extends Spelling>(
-  name: Variant<S>[],
-  listedTogether: ListedTogether<S>,
-): Variant<S>[][] {
-  const fits = (a: Variant<S>, b: Variant<S>): boolean => {
-    if (!attributesAgree(a.spelling, b.spelling)) return false;
-    if (hasSameLines(a, b)) return true;
-    return (hasLinesOf(a, b) || hasLinesOf(b, a)) && !listedTogether(a.spelling, b.spelling);
+function splitByAttributes<S extends Spelling>(name: Variant<S>[], listedTogether: ListedTogether<S>): S[][] {
+  // Equal variants stand or fall together, so the first speaks for them.
+  const kinds = [
+    ...groupBy(name, ({ spelling, lineWords }) =>
+      JSON.stringify([spelling.kind, spelling.oil, spelling.stated, lineWords.toSorted()]),
+    ).values(),
+  ].map((equals) => ({ ...equals[0], all: spellingsOf(equals) }));
+  type Kind = (typeof kinds)[number];
+  const fits = (a: Kind, b: Kind): boolean => {
+    if (hasSameLines(a, b)) return attributesAgree(a.spelling, b.spelling, a.lineWords.length > 0);
+    return (
+      attributesAgree(a.spelling, b.spelling) &&
+      (hasLinesOf(a, b) || hasLinesOf(b, a)) &&
+      !listedTogether(a.all, b.all)
+    );
   };
-  const equals = groupBy(name, ({ spelling, lineWords }) =>
-    JSON.stringify([spelling.kind, spelling.stated, lineWords.toSorted()]),
-  );
-  const products: Variant<S>[][] = [];
-  const detail = ([first]: Variant[]): number => (first ? detailOf(first) : 0);
-  for (const same of [...equals.values()].sort((a, b) => detail(b) - detail(a))) {
-    const fitting = products
-      .slice(0, MOST_COMPARED)
-      .filter((product) => product.every((a) => same.every((b) => fits(a, b))));
-    const closest = fitting.filter((product) => product.some((a) => same.some((b) => hasSameLines(a, b))));
+  const products: Kind[][] = [];
+  for (const kind of kinds.sort((a, b) => detailOf(b) - detailOf(a))) {
+    const fitting = products.slice(0, MOST_COMPARED).filter((product) => product.every((a) => fits(a, kind)));
+    const closest = fitting.filter((product) => product.some((a) => hasSameLines(a, kind)));
     const [home, other] = closest.length > 0 ? closest : fitting;
-    if (home && !other) home.push(...same);
-    else products.push(same);
+    if (home && !other) home.push(kind);
+    else products.push([kind]);
   }
-  return products;
+  return products.map((product) => product.flatMap(({ all }) => all));
 }
 
 /** Sorts one maker's spellings in one category into products. Their order and ids make no difference. */
@@ -134,10 +127,12 @@ export function cluster<S extends Spelling>(
   spellings: readonly S[],
   listedTogether: ListedTogether<S>,
 ): S[][] {
-  const lines = learnLines(spellings.map(({ phrases }) => phrases));
-  const variants = spellings.map((spelling) => ({ spelling, ...splitLines(spelling.phrases, lines) }));
+  const decode = decoderFor(spellings);
+  const lines = learnLines(spellings.map(({ phrases }) => decode(phrases)));
+  const variants = spellings.map((spelling) => ({
+    spelling,
+    ...splitLines(decode(spelling.phrases), lines),
+  }));
   const names = joinRespellings(groupByName(variants), listedTogether);
-  return splitByMaker(names)
-    .flatMap((name) => splitByAttributes(name, listedTogether))
-    .map((product) => product.map(({ spelling }) => spelling));
+  return splitByMaker(names).flatMap((name) => splitByAttributes(name, listedTogether));
 }

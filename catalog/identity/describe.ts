@@ -1,6 +1,7 @@
 import { nameParts, type Category, type ItemFacts, type ItemText } from '@eighth-mile/core';
 import { attributesOf, RATIO, type Attributes } from './attributes';
 import { mentionAt, nameWordsOf, readBrand, type Brand } from './brands';
+import { codeIn } from './codes';
 import { fillerOf } from './filler';
 import { SAME_WORDS } from './lexicon';
 import { squash } from './likeness';
@@ -14,49 +15,63 @@ export interface Description extends Attributes {
   category: Category;
   /** The name without its brand, figures and filler, cut wherever one of those or a separator stood. */
   phrases: string[];
+  /** A short form that the name gives for itself. */
+  code?: string;
 }
 
 const STORE_MARK = '@';
+const BRAND_MARK = '^';
+/** "NightFerry", "0.5gCart". */
+const RUN_TOGETHER = /(?<=[a-z])(?=[A-Z][a-z])/g;
+
 export const isBrand = (source: string): boolean => !source.startsWith(STORE_MARK);
 
-function withoutBrand(words: string[], brand: Brand | null): string {
-  const kept: string[] = [];
+function markBrand(words: string[], brand: Brand | null): string[] {
+  const marked: string[] = [];
   for (let at = 0; at < words.length; at++) {
     const word = words[at] ?? '';
     const mention = brand && mentionAt(words, at, brand.mentions);
-    kept.push(mention ? '|' : (SAME_WORDS.get(word) ?? word));
+    marked.push(mention ? `|${BRAND_MARK}|` : (SAME_WORDS.get(word) ?? word));
     if (mention) at += mention.length - 1;
   }
-  return kept.join(' ');
+  return marked.join(' ').split('|');
 }
 
-function phrasesOf(name: string, brand: Brand | null, filler: RegExp): string[] {
-  const phrases = nameParts(name.replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' '))
+function markedPhrasesOf(name: string, brand: Brand | null, filler: RegExp): string[] {
+  return nameParts(name.replace(RUN_TOGETHER, ' '))
     .flatMap((part) => part.split(RATIO))
-    .flatMap((part) => withoutBrand(nameWordsOf(part), brand).split('|'))
+    .flatMap((part) => markBrand(nameWordsOf(part), brand))
     .flatMap((part) => part.trim().split(filler))
     .map((phrase) => phrase.trim())
     .filter(Boolean);
+}
+
+function withoutMarks(marked: string[]): string[] {
+  const phrases = [...new Set(marked)].filter((phrase) => phrase !== BRAND_MARK);
   // A letter left on its own is a strain type, unless it is all the name there is.
   const longer = phrases.filter((phrase) => !/^[ishc]$/.test(phrase));
-  return [...new Set(longer.length > 0 ? longer : phrases)];
+  return longer.length > 0 ? longer : phrases;
 }
 
 export function describe(storeId: string, text: ItemText, facts: ItemFacts): Description {
   const brand = facts.brand === null ? null : readBrand(facts.brand);
   const attributes = attributesOf(text.name, facts);
   const filler = fillerOf(facts.category, attributes.stated.form);
-  const phrases = phrasesOf(text.name, brand, filler);
-  const strain = facts.strain === null ? [] : phrasesOf(facts.strain, null, filler);
+  const marked = markedPhrasesOf(text.name, brand, filler);
+  const named = withoutMarks(marked);
+  const code = codeIn(text.name, named);
+  const phrases = named.filter((phrase) => phrase !== code);
+
+  const strain = facts.strain === null ? [] : withoutMarks(markedPhrasesOf(facts.strain, brand, filler));
   if (phrases.length === 0) phrases.push(...strain);
   // Some menus give every strain of a line the same name, and tell them apart only by this field.
-  else if (!squash(phrases).includes(squash(strain))) attributes.stated.strain = squash(strain);
-  const opensWithBrand = brand !== null && mentionAt(nameWordsOf(text.name), 0, brand.mentions) !== undefined;
+  else if (!squash(named).includes(squash(strain))) attributes.stated.strain = squash(strain);
   return {
     source: brand?.key ?? STORE_MARK + storeId,
-    opensWithBrand,
+    opensWithBrand: marked[0] === BRAND_MARK,
     category: facts.category,
     phrases,
+    code,
     ...attributes,
   };
 }

@@ -3,7 +3,7 @@ import { CANNABINOID, type Category } from '@eighth-mile/core';
 // These match words as `wordsOf` gives them: lower case, singular, one space apart.
 const ANYWHERE = `indica, sativa, hybrid, dominant, dom, leaning, cannabi, marijuana, ${CANNABINOID}, flower(?! bomb| power), infused, single, each, ea,
   pack, pk, pre ?pack(?:ed|aged)?, packaged, rec, recreational, adult use, new, sale, clearance, otd,
-  premium, top shelf, strain specific, strain, by, with, w, in, serie, collection, line, edition, mixed(?= ?$| bud), flavored`;
+  premium, top shelf, strain specific, strain, by, with, w, in, sery, high thc, t \\d+\\.\\d+, collection, line, edition, mixed(?= ?$| bud), flavored`;
 const EXTRACT = `live, cured, resin, rosin, llr, rso, feco, distillate, disty, solventless, full spectrum, bho`;
 
 const BY_CATEGORY: Record<Category, string> = {
@@ -11,7 +11,7 @@ const BY_CATEGORY: Record<Category, string> = {
     lil, little(?= bud| nug| ?$), shake, trim, (?:pre ?)?ground, grind, grnd, tier(?: \\d)?, half, quarter`,
   preroll: `pre ?roll(?:ed)?, pr, joint, mini, shorty, multi ?pack, (?:bubble )?hash(?= infused), ${EXTRACT}`,
   vape: `vape, vaporizer, vapor, cart(?:ridge)?, 510(?: thread)?, disposable, dispo, disp, aio, all in (?:one|1), pod,
-    pen, device, rechargeable, oil, ${EXTRACT}`,
+    pen, bar, device, rechargeable, oil, ${EXTRACT}`,
   edible: `edible, gummy, gummi, gummiez, chew, jelly, capsule, softgel, tablet, tincture, drink, beverage,
     seltzer, can, piece, enhanced, ratio, ${EXTRACT}`,
   concentrate: `concentrate, extract, dab, jar, bucket, baller, ${EXTRACT}`,

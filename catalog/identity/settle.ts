@@ -1,7 +1,9 @@
 import { dayOf, type ItemFacts, type ItemText } from '@eighth-mile/core';
 import { decodeHistory } from '../history-column';
+import { attributesAgree } from './attributes';
 import { cluster, type Spelling } from './cluster';
 import { describe, type Description } from './describe';
+import { groupBy } from './group-by';
 import type { Place } from './makers';
 import type { DescriptionRow, ListingRow, Range, Statements } from './statements';
 
@@ -12,18 +14,33 @@ const descriptionOf = ({ storeId, menuText, facts }: ListingRow): string =>
 
 const firstDayOf = ({ history }: ListingRow): number => decodeHistory(history)[0]?.firstDay ?? Infinity;
 
-/** Sightings only say where to look: a store that renamed or replaced an item never listed both at once. */
-function listedTogether(sql: Statements, a: StoredSpelling, b: StoredSpelling): boolean {
-  return sql.storesWithBoth.all(a.id, b.id).some((storeId) => {
-    const listingsOf = ({ productId, description }: StoredSpelling): ListingRow[] =>
-      sql.listingsAtStore.all(productId, storeId).filter((row) => descriptionOf(row) === description);
-    const others = listingsOf(b);
-    return listingsOf(a).some((one) =>
-      others.some(
-        (other) => firstDayOf(one) <= dayOf(other.checkedAt) && firstDayOf(other) <= dayOf(one.checkedAt),
-      ),
+/** A store that renamed or replaced an item has had both, but never listed them at once. */
+function listedAtOnce(sql: Statements, storeId: string, a: StoredSpelling, b: StoredSpelling): boolean {
+  const listingsOf = ({ productId, description }: StoredSpelling): ListingRow[] =>
+    sql.listingsAtStore.all(productId, storeId).filter((row) => descriptionOf(row) === description);
+  const others = listingsOf(b);
+  return listingsOf(a).some((one) =>
+    others.some(
+      (other) => firstDayOf(one) <= dayOf(other.checkedAt) && firstDayOf(other) <= dayOf(one.checkedAt),
+    ),
+  );
+}
+
+function listedTogether(
+  sql: Statements,
+  some: readonly StoredSpelling[],
+  others: readonly StoredSpelling[],
+): boolean {
+  const sightingsOf = (spellings: readonly StoredSpelling[]) =>
+    spellings.flatMap((spelling) =>
+      sql.sightings
+        .all(spelling.id)
+        .map(({ storeId, size }) => ({ spelling, storeId, spot: `${storeId} ${size}` })),
     );
-  });
+  const bySpot = groupBy(sightingsOf(some), ({ spot }) => spot);
+  return sightingsOf(others).some(({ spelling: b, storeId, spot }) =>
+    bySpot.get(spot)?.some(({ spelling: a }) => attributesAgree(a, b) && listedAtOnce(sql, storeId, a, b)),
+  );
 }
 
 /** Sends the listings of changed products after their descriptions. `moves` has where each product's went. */

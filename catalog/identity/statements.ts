@@ -14,6 +14,11 @@ export interface DescriptionRow {
   description: string;
 }
 
+interface Sighting {
+  storeId: string;
+  size: string;
+}
+
 export interface ListingRow {
   id: number;
   storeId: string;
@@ -48,12 +53,9 @@ export const statementsOf = remember((db: Catalog) => ({
   inRange: db.prepare<[Range], DescriptionRow>(
     `${DESCRIPTIONS} WHERE maker = :maker AND category = :category ORDER BY description`,
   ),
-  storesWithBoth: db
-    .prepare<[number, number], string>(
-      `SELECT DISTINCT store_id FROM product_sightings a JOIN product_sightings b USING (store_id, size)
-       WHERE a.description_id = ? AND b.description_id = ?`,
-    )
-    .pluck(),
+  sightings: db.prepare<[number], Sighting>(
+    'SELECT store_id AS storeId, size FROM product_sightings WHERE description_id = ?',
+  ),
   listingsAtStore: db.prepare<[number, string], ListingRow>(
     `${LISTINGS} WHERE product_id = ? AND store_id = ?`,
   ),
