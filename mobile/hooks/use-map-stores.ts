@@ -1,6 +1,7 @@
 import type { Area, NearbyStore, StoresReply } from '@eighth-mile/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useApi } from '@/contexts/api-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -27,7 +28,19 @@ export function useMapStores(area: Area, filter: StoresFilter, openOnly: boolean
   const now = useNow();
   const offline = useIsOffline();
   const request = { ...area, ...filter };
-  const query = useQuery({ queryKey: ['stores', request], queryFn: () => api.stores(request) });
+  const query = useQuery({
+    queryKey: ['stores', request],
+    queryFn: () => api.stores(request),
+    // Ask's answers are never reused, and the map of one must agree with it.
+    ...(filter.q !== undefined && { staleTime: 0 }),
+  });
+  // A tab stays mounted, so coming back to it is the moment to catch up with deals that have begun since.
+  const client = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      client.refetchQueries({ queryKey: ['stores'], type: 'active', stale: true }, { cancelRefetch: false });
+    }, [client]),
+  );
 
   const areaKey = JSON.stringify(area);
   const [last, setLast] = useState<{ reply: StoresReply; areaKey: string } | null>(null);

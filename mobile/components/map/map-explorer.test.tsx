@@ -128,6 +128,15 @@ test('a question’s best pin is Ask’s first card, whatever the chips were', a
   expect(pills()).toEqual(['Northline Provisions, $15 3.5g, cheapest']);
 });
 
+test('coming back to the tab fetches prices that have grown old', async () => {
+  const { api } = await openMap();
+  await press('tab', 'Ask');
+  api.restock([NORTHLINE]);
+  await passTime(10 * 60_000);
+  await press('tab', 'Map');
+  expect(pills()).toEqual(['Northline Provisions, $15 3.5g, cheapest']);
+});
+
 test('a question that can’t be read says so and can be dismissed', async () => {
   await openMap({ url: '/map?q=%3F%3F%3F' });
   expect(screen.getByText('Couldn’t read that question')).toBeOnTheScreen();

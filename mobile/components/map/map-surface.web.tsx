@@ -105,6 +105,8 @@ export function MapSurface(props: SurfaceProps): ReactElement {
         minZoom: MIN_ZOOM,
         maxZoom: MAX_ZOOM,
         zoomSnap: 0,
+        // Leaflet's zoom transition outlives a map that is removed during it, and then throws.
+        zoomAnimation: false,
         zoomControl: false,
         attributionControl: false,
         trackResize: false,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, space, textStyles } from '@/constants/theme';
 import type { MapStores } from '@/hooks/use-map-stores';
 import { RANK_WORDS, type Rank } from '@/lib/map/pin-face';
 import { summaryLine } from '@/lib/map/summary-line';
@@ -21,21 +21,20 @@ interface Props {
 
 const WAITING_LINES = { loading: 'Finding prices…', unavailable: 'No prices for this view' };
 
-/** A longer line is set smaller, so that it doesn't wrap on a small phone and push the map down. */
-const LONGEST_FULL_SIZE_LINE = 40;
+/** The margins and the "Open now" toggle. */
+const BESIDE_THE_LINE = 100;
+const EMS_PER_LETTER = 0.46;
 const LEGEND: Rank[] = ['cheap', 'dear'];
 
 /** A tap opens the cheapest store, which on the map may lie several zooms deep in a merged pin. */
 function Summary({ stores: { status, ranked }, onSelect }: Pick<Props, 'stores' | 'onSelect'>): ReactElement {
   const line = status === 'ready' ? summaryLine(ranked) : WAITING_LINES[status];
+  // A long line is set smaller, so that it doesn't wrap on a small phone and push the map down.
+  const room = useWindowDimensions().width - BESIDE_THE_LINE;
+  const fontSize = Math.max(12, Math.min(textStyles.strong.fontSize, room / line.length / EMS_PER_LETTER));
   const best = ranked[0]?.match ? ranked[0] : null;
   const text = (
-    <Text
-      testID="map-summary"
-      aria-live="polite"
-      variant="strong"
-      style={[styles.summary, line.length > LONGEST_FULL_SIZE_LINE && styles.long]}
-    >
+    <Text testID="map-summary" aria-live="polite" variant="strong" style={[styles.summary, { fontSize }]}>
       {line}
     </Text>
   );
@@ -103,7 +102,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
   },
   lines: { flex: 1, justifyContent: 'center' },
-  long: { fontSize: 12 },
   summary: { letterSpacing: -0.35 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
