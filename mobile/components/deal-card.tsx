@@ -37,6 +37,7 @@ export function DealCard(props: Props): ReactElement {
       menuUrl={item?.listing.itemUrl ?? store.menuUrl}
       checkedAt={deal.checkedAt}
       now={now}
+      compact
     >
       <ItemBadges
         deal={deal}

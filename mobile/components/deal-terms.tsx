@@ -14,13 +14,15 @@ interface Props {
 }
 
 /** What a deal comes to, when it runs, and the store's own words for it. */
-export function DealTerms({ deal, now, moreCount = 0, inFull }: Props): ReactElement {
+export function DealTerms({ deal, now, moreCount = 0, inFull }: Props): ReactElement | null {
   const notes = [
     describeDealTime(deal, now),
     deal.usualPrice && 'Usual price here',
     moreCount > 0 && `+${moreCount} more`,
   ].filter(Boolean);
   const storeWords = storeWordsOf(deal);
+  // A card's price and regular price already say all there is to a bare markdown.
+  if (!inFull && deal.type === 'sale' && !storeWords && notes.length === 0) return null;
   return (
     <View>
       {(deal.summary !== null || notes.length > 0) && (

@@ -32,8 +32,12 @@ export function ItemBadges({ deal, grade, lowestEver, stale, showDiscount }: Pro
   if (!deal && !gradeLabel && !lowestEver && !stale) return null;
   return (
     <View style={styles.badges}>
-      {deal && <Badge label={DEAL_LABELS[deal.type]} tone="violet" />}
-      {percent > 0 && <Badge label={`${percent}% off`} tone={deal?.usualPrice ? 'muted' : 'mint'} />}
+      {deal && (
+        <Badge
+          label={DEAL_LABELS[deal.type] + (percent ? ` · ${percent}% off` : '')}
+          tone={deal.usualPrice ? 'muted' : 'violet'}
+        />
+      )}
       {gradeLabel && <Badge label={gradeLabel} tone="text" />}
       {lowestEver && <Badge label="Lowest ever" tone="mint" icon="trending-down" />}
       {stale && <Badge label="may be outdated" tone="amber" icon="time-outline" />}

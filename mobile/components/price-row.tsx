@@ -16,17 +16,22 @@ interface Props {
 
 /** What it is at the left, and what it costs at the right. */
 export function PriceRow({ product, listing, price, best, showTax }: Props): ReactElement {
-  const size = [listing.size, formatUnitPrice(price.cents, listing)].filter(Boolean).join(' · ');
+  const unitPrice = formatUnitPrice(price.cents, listing);
   return (
     <View style={styles.row}>
       <View style={styles.product}>
         <Text variant="heading">{product.name}</Text>
-        {product.brand && (
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {product.brand}
+        <View style={styles.details}>
+          <Text tone="muted">
+            {listing.size === 'each' ? 'Size not listed' : <Text variant="strong">{listing.size}</Text>}
+            {unitPrice && ` · ${unitPrice}`}
           </Text>
-        )}
-        <Text tone="muted">{size}</Text>
+          {product.brand && (
+            <Text variant="small" tone="muted" style={styles.brand}>
+              {product.brand}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={styles.amounts}>
         <Text testID="price" variant="price" tone={best ? 'mint' : 'text'}>
@@ -54,7 +59,9 @@ export function PriceRow({ product, listing, price, best, showTax }: Props): Rea
 const styles = StyleSheet.create({
   // With large text the price wraps under the name.
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
-  product: { flexGrow: 1, flexBasis: 130, gap: 1 },
+  product: { flexGrow: 1, flexBasis: 130, gap: 3 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  brand: { flexShrink: 1 },
   amounts: { alignItems: 'flex-end', maxWidth: '100%', marginTop: -2 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,8 +1,8 @@
 import type { RadiusMi } from '@eighth-mile/core';
 import { useState, type ReactElement } from 'react';
 
+import { SaveFailure } from '@/components/save-failure';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
 import { useSettings } from '@/contexts/settings-context';
 import { widerRadius } from '@/lib/settings';
 
@@ -32,11 +32,7 @@ export function WidenButton({ fromMi, disabled, onWidened }: Props): ReactElemen
   return (
     <>
       <Button label={`Widen to ${radiusMi} mi`} icon="expand" disabled={disabled} onPress={widen} />
-      {saveFailed && (
-        <Text role="alert" tone="coral">
-          Couldn’t save the radius. Try again.
-        </Text>
-      )}
+      {saveFailed && <SaveFailure />}
     </>
   );
 }

@@ -29,7 +29,7 @@ function NoMatches({ query, latest }: Props): ReactElement {
     <Notice
       icon="search"
       title={`No matches within ${query.radiusMi} mi`}
-      body="Try fewer words, or look further away."
+      body="Nothing on these menus fits."
     >
       {latest && (
         <WidenButton

@@ -2,6 +2,7 @@ import { ApiError, HOUR_MS } from '@eighth-mile/core';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 
 import { MARKET, NOW } from '@/testing/market';
 import { MemoryApiClient } from '@/testing/memory-api-client';
@@ -23,7 +24,7 @@ test('acceptance 4: the cheapest eighth gives three cards in rising price, each 
   for (const [place, store] of ['Lantern Leaf', 'Northline Provisions', 'Lantern Leaf'].entries()) {
     const card = within(cards()[place]);
     expect(card.getByText(store)).toBeVisible();
-    expect(card.getByText(/^3\.5g · \$\d\.\d\d\/g$/)).toBeVisible();
+    expect(card.getByText(/^3\.5g · \$\d\.\d\d\/g/)).toBeVisible();
     expect(card.getByText('checked 3 h ago')).toBeVisible();
     fireEvent.press(card.getByRole('button', { name: 'Open store menu' }));
   }
@@ -123,7 +124,7 @@ test('asking to order is told that the app sells nothing', async () => {
 test('a card leads to its item, and "See on map" takes the question along', async () => {
   const app = await renderApp();
   await ask('blue dream');
-  await tap('button', /Lantern Leaf/);
+  await tap('button', /\$20\.00/);
   expect(app.getPathname()).toBe('/item/101');
   act(() => router.back());
   await tap('button', 'See on map');
@@ -148,6 +149,22 @@ test('a question takes 1 to 200 characters', async () => {
   expect(screen.getByText('Keep it to 200 characters')).toBeVisible();
   await type('a'.repeat(200));
   expect(send()).toBeEnabled();
+});
+
+test('the keyboard lifts the Ask box by as much as it would cover', async () => {
+  await renderApp();
+  const lifted = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  const [view] = lifted.findAll(({ type }) => type === 'View');
+  fireEvent(view, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 760 } },
+  });
+  const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 500, height: 344 } }));
+  await passTime(10);
+
+  expect(view).toContainElement(screen.getByLabelText('Your question'));
+  expect(view).toHaveStyle({ paddingBottom: 260 });
 });
 
 test('text that names nothing fails with "Try rephrasing"', async () => {

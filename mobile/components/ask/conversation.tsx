@@ -21,7 +21,8 @@ export function Conversation({ queries }: { queries: Query[] }): ReactElement {
   // Scrolling to the end would push the best card off the top, so the newest question goes to the top instead.
   const showFromTop = (query: Query, { nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (scrolledTo.current === query) return;
-    scroller.current?.scrollTo({ y: layout.y, animated: false });
+    // A frame later the scroll view has grown to hold it.
+    requestAnimationFrame(() => scroller.current?.scrollTo({ y: layout.y, animated: false }));
     if (height > 0 && layout.height >= Math.floor(height)) scrolledTo.current = query;
   };
 

@@ -22,8 +22,8 @@ export function Welcome(): ReactElement {
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       <Hero
         eyebrow="Licensed stores near you"
-        title="Know the price before you drive."
-        body="Ask in plain words and get the three best matches from store menus, checked daily."
+        title="Know the price before you go."
+        body="Ask in plain words and get the three best matches from store menus."
         icon="pricetag"
       />
       <Text role="heading" variant="caps" tone="cyan" style={styles.heading}>

@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.page,
     paddingRight: space.sm,
+    marginBottom: space.xs,
   },
   sort: { flex: 1 },
 });

@@ -35,10 +35,17 @@ test('deals start in rising price, with an offer that has none last', async () =
 test('acceptance 5: sorted by discount, cards fall in discount and those with none come last', async () => {
   await renderApp({ url: '/deals' });
   await tap('radio', 'Top discount');
-  const discounts = cards().map(
-    (card) => within(card).queryAllByText(/^\d+% off$/)[0]?.props.children ?? null,
+  const badges = cards().map(
+    (card) => within(card).getByText(/^(Sale|Multi-buy|BOGO|Happy hour)( · |$)/).props.children,
   );
-  expect(discounts).toEqual(['50% off', '37% off', '27% off', '25% off', '20% off', null]);
+  expect(badges).toEqual([
+    'BOGO · 50% off',
+    'Sale · 37% off',
+    'Multi-buy · 27% off',
+    'Sale · 25% off',
+    'Happy hour · 20% off',
+    'Sale',
+  ]);
 });
 
 test('acceptance 6: a chip shows only its category, or the empty state', async () => {
@@ -63,7 +70,7 @@ test('acceptance 10: only the deal checked 40 hours ago may be outdated', async 
 test('a card says what its deal comes to', async () => {
   await renderApp({ url: '/deals' });
   expect(cardOf(/Gummies/)).toHaveTextContent(
-    /Multi-buy.*\$1\.84\/100mg\$3\.67each, with dealreg\. \$5\.00.*\+1 more/,
+    /Multi-buy.*\$1\.84\/100mg.*\$3\.67each, with dealreg\. \$5\.00.*\+1 more/,
   );
   expect(cardOf(/Orchard Haze/)).toHaveTextContent(/Happy hour.*20% off · ends 11 AM/);
   expect(cardOf(/Lemon Drift/)).toHaveTextContent(/Lowest ever.*\$6 off · Usual price here.*Lantern Leaf/);

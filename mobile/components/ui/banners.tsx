@@ -40,9 +40,9 @@ export function StatusBanners({ sample, refreshFailed }: Props): ReactElement {
   const offline = useIsOffline();
   return (
     <>
-      {offline && <Banner icon="cloud-offline" title="Offline" detail="Showing what was saved" />}
+      {offline && <Banner icon="cloud-offline" title="Offline" detail="Saved prices only" />}
       {refreshFailed && !offline && (
-        <Banner icon="alert-circle" title="Can’t refresh" detail="Showing what was saved" />
+        <Banner icon="alert-circle" title="Can’t refresh" detail="Saved prices only" />
       )}
       {sample && <Banner icon="flask" title="Sample prices" detail="These stores are invented" />}
     </>

@@ -48,7 +48,13 @@ export function Segmented<Value>({ label, choices, value, onChange, tabs }: Prop
 const INSET = 3;
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', backgroundColor: colors.card, borderRadius: radius.input },
+  track: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   target: { flexGrow: 1, flexShrink: 1, padding: INSET },
   segment: {
     flexGrow: 1,

@@ -66,7 +66,7 @@ export function WaitingState({ query, skeleton }: WaitingProps): ReactElement {
         icon="cloud-offline"
         tone="amber"
         title="Nothing saved for this view"
-        body="It will load by itself when the connection is back."
+        body="It loads once you’re back online."
       />
     );
   }

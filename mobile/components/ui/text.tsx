@@ -8,6 +8,15 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
+/** Past double size, a price no longer fits on one line of a phone. */
+const MAX_TEXT_SCALE = 2;
+
 export function Text({ variant = 'body', tone = 'text', style, ...props }: Props): ReactElement {
-  return <NativeText {...props} style={[textStyles[variant], { color: colors[tone] }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...props}
+      style={[textStyles[variant], { color: colors[tone] }, style]}
+    />
+  );
 }
