@@ -31,6 +31,7 @@ for (let day = 1; day <= 8; day++) {
   shop.apply('b', at, [item(LONG_NAME, 1000, bulk), item(LONG_NAME, 200, { ...bulk, sizeLabel: '3.5g' })]);
 }
 markAsSample(shop.db);
+const dearerId = shop.ask('strawberry ounce', NOW).results[1].listing.id;
 
 const server = await serve(shop.file, AT_NOW);
 after(() => server.close());
@@ -98,7 +99,7 @@ test('Ask and Deals, online and off', () =>
 test('Item detail and Store detail', () =>
   touring(async (page, check) => {
     await settleIn(page);
-    await page.goto(`${server.url}/app/item/1`);
+    await page.goto(`${server.url}/app/item/${dearerId}`);
     await page.getByText('Cheapest').waitFor();
     await check('item', 'Lowest since we started tracking');
     await press(page, /^The Greater Hamtramck/);

@@ -16,9 +16,10 @@ for (let daysAgo = 29; daysAgo >= 0; daysAgo--) {
     item('Peach Gummies', 5, gummies),
     item('Cherry Gummies', 5, gummies),
     ...(soldOut ? [] : [item('Slow River', daysAgo < 10 ? 30 : 22)]),
-    ...(daysAgo > 0 ? [item('Night Ferry', 18)] : []),
   ]);
 }
+shop.apply('b', jan(5), [item('Night Ferry', 18)]);
+const goneId = shop.ask('night ferry', jan(5)).results[0].listing.id;
 shop.apply('b', jan(6, '07:00'), [item('Blue Dream', 24, heron)]);
 shop.apply('far', jan(6, '07:00'), [item('Blue Dream', 12, heron)]);
 
@@ -44,7 +45,7 @@ test('acceptance 7: 30 points that are lowest today show the badge, and the year
   shopping(async (page) => {
     await openFirstAnswer(page, 'blue dream');
     await page.getByText('Lowest since we started tracking').waitFor();
-    await page.getByRole('radio', { name: 'Year' }).click();
+    await page.getByRole('tab', { name: 'Year' }).click();
     const chart = page.getByRole('img', {
       name: /past year: between \$20\.00 and \$25\.00\. Seen on 30 of 365/,
     });
@@ -89,8 +90,7 @@ test('a deal’s card opens with the others that it stands for', () =>
 
 test('a link to a listing that has left the menu says so', () =>
   shopping(async (page) => {
-    const id = shop.db.prepare("SELECT id FROM listings WHERE item_id = 'Night Ferry'").pluck().get();
-    await page.goto(`${server.url}/app/item/${id}`);
+    await page.goto(`${server.url}/app/item/${goneId}`);
     await page.getByText('No longer on this store’s menu').waitFor();
     await page.getByText('last price seen').waitFor();
     await page.getByRole('button', { name: 'Back' }).click();

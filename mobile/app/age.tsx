@@ -15,7 +15,7 @@ export default function AgeGate(): ReactElement {
             icon="hand-left"
             tone="coral"
             title="You must be 21 or older"
-            body="Eighth Mile is for adults only, so you can’t use it yet."
+            body="Eighth Mile is for adults only."
           />
         </View>
       ) : (

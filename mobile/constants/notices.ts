@@ -10,17 +10,17 @@ export const NOTICES = {
   adultsOnly: {
     icon: 'id-card',
     title: 'Adults 21 and older',
-    body: 'It covers licensed Michigan dispensaries, and is meant for adults only.',
+    body: 'The app is for adults, and covers only licensed Michigan dispensaries.',
   },
   informationOnly: {
     icon: 'information-circle',
     title: 'Information only',
-    body: 'It sells nothing, takes no orders and holds no inventory.',
+    body: 'We sell nothing, take no orders and hold no inventory.',
   },
   noAffiliation: {
     icon: 'unlink',
     title: 'Independent',
-    body: 'It is not affiliated with any dispensary, brand or menu provider.',
+    body: 'We are not affiliated with any dispensary, brand or menu provider.',
   },
   tax: {
     icon: 'receipt',
@@ -30,7 +30,7 @@ export const NOTICES = {
   privacy: {
     icon: 'lock-closed',
     title: 'No account, no ads, no trackers',
-    body: 'Your chat and settings are stored on this device. To find prices, the app sends its own server your question, your search area and a random install id that limits requests. Your position is read only when you tap “Use my location”, and is rounded to about 100 m first. On a phone, Apple or Google draws the map.',
+    body: 'Your chat and settings are stored on this device. To find prices, the app sends our server your question, your search area and a random install id that limits requests. Your position is read only when you tap “Use my location”, and is rounded to about 100 meters first. On a phone, Apple or Google draws the map.',
   },
   responsibleUse: {
     icon: 'heart',
@@ -39,14 +39,31 @@ export const NOTICES = {
   },
 } satisfies Record<string, Notice>;
 
-export const CREDITS: Notice = {
-  icon: 'library',
-  title: 'Data credits',
-  body: [
-    'Prices: each store’s public menu.',
-    'Licenses: Michigan Cannabis Regulatory Agency.',
-    'ZIP codes and towns: GeoNames (CC BY 4.0).',
-    'Michigan’s outline: © OpenStreetMap contributors (ODbL).',
-    'Browser map: roads from Natural Earth (public domain), shoreline from GSHHG (LGPL 3.0 or later), counties from us-atlas (ISC).',
-  ].join('\n'),
-};
+export const CREDITS = [
+  {
+    what: 'Store licenses',
+    source: 'Michigan Cannabis Regulatory Agency',
+    url: 'https://www.michigan.gov/cra',
+  },
+  { what: 'ZIP codes and towns', source: 'GeoNames, CC BY 4.0', url: 'https://www.geonames.org' },
+  {
+    what: 'Michigan’s outline',
+    source: '© OpenStreetMap contributors, ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    what: 'Roads on the browser map',
+    source: 'Natural Earth, public domain',
+    url: 'https://www.naturalearthdata.com',
+  },
+  {
+    what: 'Shoreline on the browser map',
+    source: 'GSHHG, LGPL 3.0 or later',
+    url: 'https://www.soest.hawaii.edu/pwessel/gshhg/',
+  },
+  {
+    what: 'Counties on the browser map',
+    source: 'us-atlas, ISC',
+    url: 'https://github.com/topojson/us-atlas',
+  },
+];

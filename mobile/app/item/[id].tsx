@@ -25,7 +25,7 @@ export default function ItemDetail(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader title="Item" />
+      <BackHeader title="Item detail" />
       <StatusBanners sample={item?.sample} refreshFailed={query.isRefetchError} />
       {item?.listing.active === false && (
         <Banner icon="close-circle" tone="coral" title="Gone" detail="No longer on this store’s menu" />

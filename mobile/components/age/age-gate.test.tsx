@@ -32,7 +32,7 @@ test.each(GUARDED)('a link to %s opens the age gate on a new install', async (ur
 
 test('the gate shows its three notices, leads to Location setup, and is not asked again', async () => {
   const app = await renderApp({ settings: null });
-  for (const notice of [/21 and older/, /sells nothing/, /not affiliated/]) {
+  for (const notice of [/21 and older/, /sell nothing/, /not affiliated/]) {
     expect(screen.getByText(notice)).toBeVisible();
   }
   await tap('button', 'I am 21 or older');

@@ -46,7 +46,7 @@ function History({ item, now, history }: Props & { history: HistoryReply }): Rea
         {detail && <Text tone="muted">{detail}</Text>}
       </View>
       <PriceChart points={history.points} range={range} today={today} />
-      <Segmented label="Chart range" choices={RANGES} value={range} onChange={setRange} />
+      <Segmented tabs label="Chart range" choices={RANGES} value={range} onChange={setRange} />
     </>
   );
 }

@@ -27,7 +27,7 @@ async function openItem(id: string, options: Parameters<typeof renderApp>[0] = {
   return app;
 }
 
-const chooseRange = (name: string) => tap('radio', name);
+const chooseRange = (name: string) => tap('tab', name);
 
 test('acceptance 7: 30 points that are lowest today show the badge, and the year chart is drawn', async () => {
   await openItem('101');
@@ -92,7 +92,7 @@ test('a wider radius finds a cheaper store, which is badged and opens', async ()
 
 test('a smaller package is never called cheaper', async () => {
   await openItem('101', { api: marketWith({ 201: { size: '1g', priceCents: 800 } }) });
-  expect(screen.getByText('We found this size at no other store in range.')).toBeVisible();
+  expect(screen.getByText('None found with this size.')).toBeVisible();
   expect(rows()[0]).toHaveTextContent(/^Northline Provisions1g.*\$8\.00\$8\.00\/g/);
   expect(screen.queryByText('Cheapest')).toBeNull();
 });

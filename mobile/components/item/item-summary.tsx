@@ -21,7 +21,7 @@ export function ItemSummary({ item, now }: { item: ListingReply; now: Instant })
     <Card testID="item-summary" style={styles.card}>
       <ItemBadges deal={deal} grade={product.grade} stale={isStale(listing.checkedAt, now)} showDiscount />
       <PriceRow product={product} listing={listing} price={price} showTax />
-      {deal && <DealTerms deal={deal} now={now} />}
+      {deal && <DealTerms deal={deal} now={now} inFull />}
       <Pressable
         onPress={() => router.push({ pathname: '/store/[id]', params: { id: store.id } })}
         style={styles.store}

@@ -37,7 +37,7 @@ export function OtherStores({ item, now }: { item: ListingReply; now: Instant })
       <RowList
         title={`Other stores within ${area.radiusMi} mi`}
         rows={sameSize.map(rowOf)}
-        note={sameSize.length === 0 ? `We found ${missing} at no other store in range.` : null}
+        note={sameSize.length === 0 ? `None found with ${missing}.` : null}
       />
       {otherSizes.length > 0 && <RowList title="Other sizes at other stores" rows={otherSizes.map(rowOf)} />}
     </>

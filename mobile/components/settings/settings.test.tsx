@@ -47,7 +47,11 @@ test('About has the notices and the data credits', async () => {
     /not affiliated/,
     /No account, no ads, no trackers/,
     /Use responsibly/,
-    /GeoNames.*OpenStreetMap.*Natural Earth.*GSHHG.*us-atlas/,
+    /GeoNames/,
+    /OpenStreetMap/,
+    /Natural Earth/,
+    /GSHHG/,
+    /us-atlas/,
   ]) {
     expect(screen.getByText(words)).toBeVisible();
   }

@@ -1,5 +1,5 @@
 import { dateOfDay } from '@eighth-mile/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { heightOf, seriesOf, stepLines } from './price-chart';
 
