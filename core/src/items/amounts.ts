@@ -24,7 +24,7 @@ export const AMOUNT_PATTERN =
   String.raw`(?<!\d)(${FRACTION}|${NUMBER})[ -]?(${UNIT})` +
   String.raw`(?: ?[x×*] ?(\d{1,3})(?![\d.]| ?m?g\b)|(?![a-z]))`;
 /** Sizes that need no number. A lone "half" or "quarter" is too often part of a name. */
-export const SIZE_WORD_PATTERN = String.raw`\b(?:(eighths?|1\/8(?:th)?|8ths?)|(?<!fl[. ]{0,2}|fluid )(ounces?|ozs?(?! kush))|(?:full|one) gram|gram|(?<=\()g(?=\)))\b`;
+export const SIZE_WORD_PATTERN = String.raw`\b(?:(eighths?|1\/8(?:th)?|8ths?)|(?<!fl[. ]{0,2}|fluid )(ounces?|ozs?(?! kush))|(?:full|one|per|by the) gram|gram|(?<=\()g(?=\)))\b`;
 /** "5pk", "5-Pack", "20 ct", "pack of 5". */
 export const COUNT_PATTERN = String.raw`(?<![\d.:#])(\d{1,3})[ -]?(?:pks?|pcks?|packs?|ct|count|pcs?|pieces?)\b|\bpack of (\d{1,3})\b`;
 export const CANNABINOID = String.raw`thc[av]?|cb[dngc][av]?`;

@@ -22,7 +22,7 @@ const THC_DOSE = /(?<=\dmg) ?thc\b(?![:/])/gi;
 const OTHER_CANNABINOID = /cb[dngc]|thcv/i;
 const COUNTS = anyOf(COUNT_PATTERN);
 const SEPARATORS = /[|•·~;_\n()[\]{}]|\s[-–—/:l]+(?=\s|$)|[-–—:,]\s/;
-const STRAY = /^[\s.,:+&/–—-]+|(?:[\s,:+&/–—-]|\s\.)+$/g;
+const STRAY = /^(?:[\s,:+&/–—-]|\.(?!\d))+|(?:[\s,:+&/–—-]|\s\.)+$/g;
 const TRAILING_INITIALS = /(?:^|\s(?=[ISH]))[ISHC](?: [ISHC])*$/;
 const STRAIN_TYPE_ONLY = /^(?:(?:indica|sativa|hybrid|dominant|dom)[ /-]?)+$/i;
 const FORM_ONLY =
@@ -98,7 +98,11 @@ export function cardName(menuName: string, wording: Wording, hasSize: boolean): 
   const { parts, count } = takeApart(decoded(menuName).replace(HYPHEN_BETWEEN_WORDS, '|'), hasSize);
   const spoken = parts.filter((part) => !STRAIN_TYPE_ONLY.test(part)).map(withoutShouting);
   const name = inSpokenOrder(withoutBrand(spoken, wording.brand)) || decoded(menuName).trim();
-  return [name, missingForm(wording), count > 1 && spoken.length > 0 && `${count}-pack`]
+  return [
+    count > 1 ? name.replace(/ pack$/i, '') : name,
+    missingForm(wording),
+    count > 1 && spoken.length > 0 && `${count}-pack`,
+  ]
     .filter(Boolean)
     .join(' ');
 }

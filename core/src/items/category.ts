@@ -37,9 +37,11 @@ const FORMS: Signs = [
   ['flower', /\b(?:flower|buds|moon ?rocks?)\b/],
 ];
 
+const ROLLED = /\b(?:joints?|blunts?|infused donut)\b/;
+
 /** Words that are also strains and flavours. They count only where the menu gives no heading that we know. */
 const HINTS: Signs = [
-  ['preroll', /\b(?:joints?|blunts?)\b/],
+  ['preroll', ROLLED],
   ['topical', /\b(?:cream|patch(?:es)?|roll.on|rub|gel)\b/],
   ['concentrate', /\b(?:r[eo]sin|rso|hash|kief|diamonds|distillate|crumble|sauce)\b/],
   ['edible', /\b(?:cookies?|brownies?|candy|mints|drops|drink|water|soda|tea|syrup|honey|oil|softgels?)\b/],
@@ -51,7 +53,7 @@ const HARDWARE =
 const GEAR =
   /\b(?:papers|wraps?|cones|tips|tray|pipe|bong|rig|torch|hat|shirt|kit|device|vaporizer|seeds|clones?)\b/;
 const FOR_PETS = /\b(?:pets?|(?:dog|cat) (?:treats?|chews?)|cat.?nip)\b/;
-const ROLLED = /\b(?:joints?|blunts?|infused donut)\b/;
+
 const HEAVIEST_VAPE = 4;
 const LIGHTEST_FLOWER_BAG = 3;
 
@@ -106,14 +108,18 @@ function canBe(form: Category, filed: Category, grams: number | undefined, wordi
 const isWithin = (grams: number | undefined, least: number, most: number): boolean =>
   grams !== undefined && grams >= least && grams <= most;
 
-function unfiled(wording: Wording, grams: number | undefined): Category {
-  const { name, category } = wording;
-  const named = firstSign(FORMS, name) ?? firstSign(HINTS, name);
-  const isFlowerBag = grams !== undefined && FLOWER_GRAMS.includes(grams);
-  if (isFlowerBag && !category.includes('cbd') && !firstSign(FORMS, name) && named !== 'concentrate')
-    return 'flower';
+/** Under a heading that we don't know, such as "Top Shelf", the name and the size decide. */
+function unfiled({ name, category, inName, count }: Wording, grams: number | undefined): Category {
+  const form = firstSign(FORMS, name);
+  const named = form ?? firstSign(HINTS, name);
+  const isFlowerBag = grams !== undefined && FLOWER_GRAMS.includes(grams) && !category.includes('cbd');
+  if (isFlowerBag && !form && named !== 'concentrate' && named !== 'preroll') return 'flower';
   if (named === 'edible' || named === 'topical') return named;
-  return named && grams !== undefined ? named : 'other';
+  // What a store files as "other" or "CBD" needs a weight to be anything that is smoked.
+  if (grams === undefined && /other|misc|cbd/.test(category)) return 'other';
+  if (named) return named;
+  if (grams !== undefined) return count ? 'preroll' : 'other';
+  return inName.some(({ unit }) => unit === 'mg') ? 'edible' : 'other';
 }
 
 export function categoryOf(wording: Wording): Category {

@@ -58,6 +58,11 @@ table(
   Lake Fog by Happy Joints ~ Flower ~ 1/8 oz ~ flower 3.5g
   Lake Fog ~ Deli ~ 7g ~ flower 7g
   Lake Fog ~ Top Shelf ~ 3.5g ~ flower 3.5g
+  Lake Fog Disposable Vape ~ Staff Picks ~ ~ vape each
+  Lake Fog 2.5g Infused Donut ~ Staff Picks ~ ~ preroll 2.5g
+  Babies 5pk .5g ea ~ Staff Picks ~ ~ preroll 2.5g
+  Mint Pouches 100mg ~ Staff Picks ~ ~ edible 100mg
+  Joint Holder ~ Other ~ ~ other each
   Moon Rocks 3.5g ~ Concentrates ~ ~ flower 3.5g
   Lake Fog Pre-Rolls 7pk ~ Flower ~ 1/8 oz ~ preroll 3.5g
   Lake Fog ~ Flower/Pre Roll ~ 1 g ~ preroll 1g
@@ -185,6 +190,9 @@ table(
   Lake Fog ~ Concentrates/Shatter ~ 1g ~ Lake Fog Shatter
   Slim Twist ~ Accessories/Batteries ~ ~ Slim Twist Battery
   Arnica Balm 500mg ~ Topicals ~ ~ Arnica Balm 500mg
+  Scoop | .5g ~ Accessories ~ ~ Scoop .5g
+  Lake Fog (per gram) ~ Flower ~ ~ Lake Fog
+  28x1g Pre-Roll Pack ~ Pre-Rolls ~ ~ Pre-Roll 28-pack
   3.5g ~ Flower ~ ~ 3.5g`,
   ({ name }) => name,
 );

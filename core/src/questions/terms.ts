@@ -17,9 +17,15 @@ const PLACES = new Phrases<true>()
 
 /** A slip in a shorter word is as likely to be a name that we don't know. */
 const SHORTEST_MENDED = 5;
-const MENDABLE = [...VOCABULARY.firstKeys()].filter(
-  (key) => key.length >= SHORTEST_MENDED && VOCABULARY.at([{ text: key, key, joined: false }], 0),
-);
+/** Mending a name into a word that is then dropped, "butter" into "better", would answer another question. */
+const SHORTEST_MENDED_FILLER = 8;
+const MENDABLE = [...VOCABULARY.firstKeys()].filter((key) => {
+  const meaning = VOCABULARY.at(tokensOf(key), 0)?.meaning;
+  if (!meaning || (meaning.type === 'kind' && meaning.certainty === 'alone' && meaning.words === 'typed'))
+    return false;
+  const isDropped = meaning.type === 'filler' || meaning.type === 'everyday';
+  return key.length >= (isDropped ? SHORTEST_MENDED_FILLER : SHORTEST_MENDED);
+});
 
 /** "cheapst" and "edibels" become our own words, unless some listing is spelled that way. */
 function mended(token: Token, context: QuestionContext): Token {

@@ -30,7 +30,7 @@ export const DISPOSABLE = kind('vape', 'always', 'disposable');
 /** Well-known strains and sayings that hold a word with another meaning here. */
 const NAMES = `half baked, half and half, half moon, half pint, quarter pounder, zip tie, oz kush, flower power, flower child,
   sun flower, passion flower, biggie smalls, milk shake, shake and bake, snow cone, top hat, special sauce, special k,
-  special kush, real deal, big deal, no till, sugar free, gluten free, eighth wonder, jelly donut, apple fritter,
+  special kush, real deal, big deal, no till, sugar free, fast acting, gluten free, eighth wonder, jelly donut, apple fritter,
   tiger balm, joint relief, open sesame`;
 
 export const VOCABULARY = new Phrases<Meaning>()
@@ -50,7 +50,7 @@ export const VOCABULARY = new Phrases<Meaning>()
   .add('dispo, dispy', { type: 'dispo' })
 
   .add(
-    'cheap, cheaper, cheapest, lowest, low price, low cost, least expensive, less expensive, inexpensive, affordable, budget, bargain, best price, best value, good price, best deal on, best deal for, for less, bang for the buck, bang for my buck',
+    'cheap, cheaper, cheapest, lowest, low price, low cost, least expensive, less expensive, inexpensive, affordable, budget, bargain, best price, best value, good price, best deal on, best deal for, for less, break the bank, bang for the buck, bang for my buck',
     intent('cheapest'),
   )
   .add(
@@ -86,7 +86,7 @@ export const VOCABULARY = new Phrases<Meaning>()
   .add('weed, pot, herb, ganja', kind('flower', 'alone'))
   .add('whole flower, whole bud, whole buds, whole nug, whole nugs, full bud, full buds', { type: 'noShake' })
   .add('shake, trim, grind, pre ground, preground', kind('flower', 'alone', 'shake'))
-  .add('ground flower, ground weed', kind('flower', 'always', 'shake'))
+  .add('ground flower, ground weed, ground bud, ground up', kind('flower', 'always', 'shake'))
   .add('smalls, smallz, popcorn', kind('flower', 'alone', 'smalls'))
   .add('small bud, small buds, small nug, small nugs, littles', kind('flower', 'always', 'smalls'))
   .add('deli', named('flower', 'always'))
@@ -130,6 +130,7 @@ export const VOCABULARY = new Phrases<Meaning>()
   .add('extract', kind('concentrate', 'alone'))
   .add('rosin, hash rosin', kind('concentrate', 'alone', 'rosin'))
   .add('resin', kind('concentrate', 'alone', 'resin'))
+  .add('cured resin', { ...kind('concentrate', 'alone', 'resin'), words: ['cured'] })
   .add('rso, feco, rick simpson oil', kind('concentrate', 'alone', 'rso'))
   .add('shatter, badder, budder, syringe', named('concentrate', 'last'))
   .add(

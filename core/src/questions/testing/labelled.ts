@@ -4,7 +4,7 @@ import type { Question, QuestionContext } from '../question';
 import { readQuestion } from '../read-question';
 
 /** The first was written before the reader, the others after it. */
-export const QUESTION_FILES = ['labelled-questions.tsv', 'later-questions.tsv'];
+export const QUESTION_FILES = ['labelled-questions.tsv', 'later-questions.tsv', 'last-questions.tsv'];
 
 const LISTED_WORDS = new Set(
   wordsOf(`blue dream runtz gelato 33 41 gg4 ak 47 wedding pound ice cream cake girl scout cookies half baked 9 hammer
