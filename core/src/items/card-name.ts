@@ -10,7 +10,7 @@ const NOISE = anyOf(
   String.raw`(?:\b(?:thca?|cbd|tac|tc|t):? ?)?(?<![\d.])\d{1,3}(?:\.\d{1,3})? ?%(?: ?(?:thca?|tac)\b)?`,
   String.raw`\b(?:t|c|cb[dng])\d{1,4}(?:\.\d{1,2})?mg\b|\bt\d{3,4}\b`,
   // Prices, batch numbers and notices.
-  String.raw`\$\d{1,4}(?:\.\d\d)?|#?\b(?:0\d{2,}|\d{5,})\b(?<![,.]\d+)|\bwarning:.*|\((?:rec|med|au|adult.use|1 ?pk|single)\)|[™®©*]|\ufe0f`,
+  String.raw`\$\d{1,4}(?:\.\d\d)?(?: dollars?\b)?|#?\b(?:0\d{2,}|\d{5,})\b(?<![,.]\d+)|\bwarning:.*|\((?:rec|med|au|adult.use|1 ?pk|single)\)|[™®©*]|\ufe0f`,
   // Strain types as initials.
   String.raw`\((?:[ishc]|[ish][-/]?[ish]|hyb|ind|sat)(?:\)|$)`,
 );

@@ -190,6 +190,7 @@ table(
   Lake Fog ~ Concentrates/Shatter ~ 1g ~ Lake Fog Shatter
   Slim Twist ~ Accessories/Batteries ~ ~ Slim Twist Battery
   Arnica Balm 500mg ~ Topicals ~ ~ Arnica Balm 500mg
+  $5 Dollar Joint 1g ~ Pre-Rolls ~ ~ Joint
   Scoop | .5g ~ Accessories ~ ~ Scoop .5g
   Lake Fog (per gram) ~ Flower ~ ~ Lake Fog
   28x1g Pre-Roll Pack ~ Pre-Rolls ~ ~ Pre-Roll 28-pack
