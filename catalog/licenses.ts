@@ -1,3 +1,4 @@
+import { foldText } from '@eighth-mile/core';
 import type { Catalog } from './database';
 import { listStores, setLicenseProblem } from './stores';
 
@@ -17,7 +18,7 @@ const PREFIXES: Record<string, string> = { AUR: 'AU-R', AUMBA: 'AU-MB-A', AUMB: 
 
 /** Each adult-use seller's number in the text, as the state spells it: "aur 123" is AU-R-000123. */
 export function sellerNumbersIn(text: string): string[] {
-  return [...text.toUpperCase().matchAll(SELLER_NUMBER)].map(
+  return [...foldText(text).toUpperCase().matchAll(SELLER_NUMBER)].map(
     ([, prefix = '', digits = '']) => `${PREFIXES[prefix.replace(/\W/g, '')]}-${digits.padStart(6, '0')}`,
   );
 }

@@ -1,3 +1,4 @@
+import { foldText } from '@eighth-mile/core';
 import { sellerNumbersIn, type License } from '../../catalog/licenses';
 import { summarize, type Input } from '../files/input';
 import { cellProblem, readTable } from '../files/table';
@@ -29,7 +30,7 @@ export function readLicenseExport(input: Input): License[] {
     // Where two rows for one licence disagree, the one that isn't active stands.
     else if (number && licenses.get(number)?.active !== false && !/prequalified/i.test(status)) {
       const name = row.cells['License Name'] || row.cells['Licensee Name'];
-      const active = /^active\b/i.test(status);
+      const active = /^active\b/.test(foldText(status));
       licenses.set(number, { number, name, ...splitAddress(address), status, active });
     }
   }

@@ -27,7 +27,7 @@ test('keeps each seller once, going by its status and not its date', () => {
       { number: 'AU-R-000001', address: '9 Pier ST, Unit 2, Grosse Ile MI 48138-1234' },
       { number: 'AU-MB-000002', status: 'License Void' },
       { number: 'AU-MB-000002', status: 'Active' },
-      { number: 'AU-MB-A-000003', status: 'Active - Late Renewal', address: 'Tribal land' },
+      { number: 'ａｕ-mb-a-3', status: 'ＡＣＴＩＶＥ - Late Renewal', address: 'Tribal land' },
       { number: 'TMB-R-000004', status: 'Closed - Suspended' },
       { number: 'AU-G-C-000005' },
       { number: 'AU-RA-000006' },
