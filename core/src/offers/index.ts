@@ -1,3 +1,4 @@
+export * from './coverage';
 export * from './offer';
 export * from './read-offer';
 export * from './schedule';

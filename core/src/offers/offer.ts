@@ -2,6 +2,7 @@ import type { ItemFacts } from '../items';
 import type { Category, DealType } from '../model';
 import type { Cents } from '../money';
 import type { Schedule } from './schedule';
+import type { Scope } from './scope';
 import type { Terms } from './terms';
 
 /** What we make of an offer's words. */
@@ -16,6 +17,8 @@ export interface Offer {
   schedule: Schedule;
   /** The categories that the words name. */
   categories: Category[];
+  /** Null where the words leave open which items are meant. */
+  scope: Scope | null;
 }
 
 /** A listing, as an offer's words are held against it. */
