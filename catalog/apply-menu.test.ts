@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { openCatalog } from './database';
 import { item, jan, openShop, store } from './testing/shop';
 
@@ -79,4 +80,47 @@ test('a better reader changes the size, and never the id or history', () => {
   openCatalog(shop.file).close();
   assert.equal(idOf(shop, 'eighth', jan(4)), id);
   assert.deepEqual(shop.history(id, jan(4)), ['01-04 2000']);
+});
+
+test('any menus in any order leave what a row a day would', () => {
+  const names = ['Soap', 'Runtz', 'Gelato'];
+  const prices = fc
+    .array(fc.constantFrom(null, 10, 10, 10, 20), { minLength: 3, maxLength: 3 })
+    .filter((row) => row.some(Boolean));
+  const check = fc.record({ day: fc.integer({ min: 4, max: 9 }), prices, complete: fc.boolean() });
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(check, { minLength: 1, selector: ({ day }) => day }),
+      fc.boolean(),
+      (checks, inOrder) => {
+        const shop = openShop();
+        const byDay = checks.toSorted((a, b) => a.day - b.day);
+        for (const { day, prices: row, complete } of inOrder ? byDay : checks) {
+          shop.apply(
+            'a',
+            jan(day),
+            names.flatMap((name, at) => (row[at] ? item(name, row[at]) : [])),
+            { complete },
+          );
+        }
+        names.forEach((name, at) => {
+          const seen = byDay.filter((each) => each.prices[at]);
+          const last = seen.at(-1);
+          if (!last) return;
+          const id = `a-${shop.db.prepare('SELECT id FROM listings WHERE item_id = ?').pluck().get(name)}`;
+          const { active, priceCents, checkedAt } = shop.answers.listing({ id }, jan(10)).listing;
+          const gone = byDay.some(({ day, complete }) => complete && day > last.day);
+          assert.deepEqual(
+            [active, priceCents, Date.parse(checkedAt)],
+            [!gone, last.prices[at]! * 100, jan(last.day)],
+          );
+          assert.deepEqual(
+            shop.history(id, jan(10)),
+            seen.map((each) => `01-0${each.day} ${each.prices[at]! * 100}`),
+          );
+        });
+      },
+    ),
+    { seed: 17, numRuns: 120 },
+  );
 });

@@ -29,7 +29,7 @@ type ListingRow = [
 
 const SELECT_LISTINGS = `
   SELECT id, item_id, product_id, facts, words, price_cents, original_price_cents, url, checked_at, active, offers, history
-  FROM listings`;
+  FROM checked_listings`;
 const NO_OFFERS: readonly MenuOffer[] = [];
 
 /** Keeps its history packed: a server holds every listing, and few are ever asked for their history. */
@@ -77,7 +77,7 @@ class StoredListing implements StockedListing {
   }
 
   get history(): PriceRun[] {
-    return decodeHistory(this.packedHistory);
+    return decodeHistory(this.packedHistory, this.checkedAt);
   }
 }
 

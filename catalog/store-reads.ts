@@ -48,7 +48,8 @@ export function lastCollectedAt(db: Catalog): Instant | null {
 
 /** The store's active listings, of those last seen between the two times. */
 export function countListings(db: Catalog, storeId: string, from = 0, to = Infinity): number {
-  const sql = 'SELECT count(*) FROM listings WHERE store_id = ? AND active AND checked_at BETWEEN ? AND ?';
+  const sql =
+    'SELECT count(*) FROM listing_checks WHERE store_id = ? AND fingerprint IS NOT NULL AND checked_at BETWEEN ? AND ?';
   return db.prepare<[string, Instant, Instant], number>(sql).pluck().get(storeId, from, to) ?? 0;
 }
 

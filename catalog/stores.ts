@@ -48,9 +48,13 @@ export function listStoreRecords(db: Catalog): SavedStore[] {
     .map(fromRow);
 }
 
+export function unknownStore(id: string): Error {
+  return new Error(`There is no store "${id}". Add it with "stores import"`);
+}
+
 export function getStore(db: Catalog, id: string): SavedStore {
   const row = db.prepare<[string], StoreRow>(`${SELECT_STORES} WHERE id = ?`).get(id);
-  if (!row) throw new Error(`There is no store "${id}". Add it with "stores import"`);
+  if (!row) throw unknownStore(id);
   return fromRow(row);
 }
 

@@ -15,7 +15,7 @@ type FindItem = (storeId?: string, itemId?: string) => Item | undefined;
 function itemFinder(db: Catalog): FindItem {
   const select = db.prepare<[string, string], Item>(
     `SELECT store_id AS storeId, product_id AS productId, menu_text ->> 'name' AS name
-     FROM listings WHERE store_id = ? AND item_id = ? ORDER BY checked_at DESC, id LIMIT 1`,
+     FROM checked_listings WHERE store_id = ? AND item_id = ? ORDER BY checked_at DESC, id LIMIT 1`,
   );
   return (storeId = '', itemId = '') => select.get(storeId, itemId);
 }

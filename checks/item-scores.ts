@@ -25,7 +25,7 @@ export function scoreItems(db: Catalog, marketDir: string): Score[] {
   const { rows } = readTable(readInput(join(marketDir, 'labels.csv')), { required: COLUMNS });
   const labels = rows.map(({ cells }) => cells);
   const latest = db.prepare<[string, string], { menu_text: string; facts: string }>(
-    'SELECT menu_text, facts FROM listings WHERE store_id = ? AND item_id = ? ORDER BY checked_at DESC, id',
+    'SELECT menu_text, facts FROM checked_listings WHERE store_id = ? AND item_id = ? ORDER BY checked_at DESC, id',
   );
 
   function score(name: string, scored: Label[], isRight: (facts: ItemFacts, label: Label) => boolean): Score {

@@ -12,7 +12,8 @@ type StoredSpelling = Spelling & Pick<DescriptionRow, 'id' | 'productId' | 'desc
 const descriptionOf = ({ storeId, menuText, facts }: ListingRow): string =>
   JSON.stringify(describe(storeId, JSON.parse(menuText) as ItemText, JSON.parse(facts) as ItemFacts));
 
-const firstDayOf = ({ history }: ListingRow): number => decodeHistory(history)[0]?.firstDay ?? Infinity;
+const firstDayOf = ({ history, checkedAt }: ListingRow): number =>
+  decodeHistory(history, checkedAt)[0]?.firstDay ?? Infinity;
 
 /** A store that renamed or replaced an item has had both, but never listed them at once. */
 function listedAtOnce(sql: Statements, storeId: string, a: StoredSpelling, b: StoredSpelling): boolean {

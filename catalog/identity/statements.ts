@@ -28,12 +28,15 @@ export interface ListingRow {
   history: string;
 }
 
-const DESCRIPTIONS = 'SELECT id, coalesce(merged_into, id) AS productId, maker, description FROM products';
+const PRODUCT = 'id, coalesce(merged_into, id) AS productId, maker';
+const DESCRIPTIONS = `SELECT ${PRODUCT}, description FROM products`;
 const LISTINGS =
-  'SELECT id, store_id AS storeId, menu_text AS menuText, facts, checked_at AS checkedAt, history FROM listings';
+  'SELECT id, store_id AS storeId, menu_text AS menuText, facts, checked_at AS checkedAt, history FROM checked_listings';
 
 export const statementsOf = remember((db: Catalog) => ({
-  findDescription: db.prepare<[string], DescriptionRow>(`${DESCRIPTIONS} WHERE description = ?`),
+  findDescription: db.prepare<[string], Omit<DescriptionRow, 'description'>>(
+    `SELECT ${PRODUCT} FROM products WHERE description = ?`,
+  ),
   addDescription: db.prepare<[string, string]>('INSERT INTO products (description, category) VALUES (?, ?)'),
   addSighting: db.prepare<[number, string, string]>(
     'INSERT OR IGNORE INTO product_sightings VALUES (?, ?, ?)',

@@ -43,13 +43,27 @@ CREATE TABLE listings (
   original_price_cents INTEGER,
   url TEXT,
   offers TEXT,
-  checked_at INTEGER NOT NULL,
   active INTEGER NOT NULL,
   -- Runs of days at one price before tax: see history-column.ts.
   history TEXT NOT NULL,
   UNIQUE (store_id, item_id, variant_key)
 ) STRICT;
 CREATE INDEX listings_by_product ON listings (product_id, store_id);
+
+-- What changes for every listing every day, in rows narrow enough to rewrite cheaply.
+CREATE TABLE listing_checks (
+  store_id TEXT NOT NULL,
+  listing_id INTEGER NOT NULL,
+  checked_at INTEGER NOT NULL,
+  -- Of what the menu said then, and that day's PricePoint. Null once the listing has left the menu.
+  fingerprint TEXT,
+  point_cents INTEGER NOT NULL,
+  PRIMARY KEY (store_id, listing_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE VIEW checked_listings AS
+SELECT listings.*, checked_at FROM listings
+JOIN listing_checks ON listing_checks.store_id = listings.store_id AND listing_id = id;
 
 CREATE TABLE store_offers (
   store_id TEXT NOT NULL REFERENCES stores,

@@ -112,13 +112,13 @@ test('150 stores over three days, with every kind of fault on the second', async
   }
 
   // Item 4 is on every day's menu, near its start.
-  const historyOf = db.prepare<[string], string>(
-    "SELECT history FROM listings WHERE store_id = ? AND item_id = '4'",
+  const historyOf = db.prepare<[string], [string, number]>(
+    "SELECT history, checked_at FROM checked_listings WHERE store_id = ? AND item_id = '4'",
   );
   for (const [at, { menuId }] of stores.entries()) {
     const days = troubleOf(at)?.arrived === 0 ? [1, 3] : [1, 2, 3];
     assert.deepEqual(
-      decodeHistory(historyOf.pluck().get(menuId)!).map(({ priceCents }) => priceCents),
+      decodeHistory(...historyOf.raw().get(menuId)!).map(({ priceCents }) => priceCents),
       days.map((day) => pricesOf(menuOn(day, at))[4]),
     );
   }

@@ -68,7 +68,7 @@ test('an import says what it kept and left out', () => {
     run('menus import --store one --format csv --at 2026-03-02T09:00', menu).stdout,
     'one: kept 2 listings (2 new, 0 updated), retired 0\nLeft out: $0 (1)\n',
   );
-  const checkedAt = db.prepare('SELECT max(checked_at) FROM listings').pluck().get();
+  const checkedAt = db.prepare('SELECT max(checked_at) FROM checked_listings').pluck().get();
   assert.equal(checkedAt, Date.parse('2026-03-02T14:00Z'));
 });
 
