@@ -4,7 +4,7 @@ import { isWebLink } from './links';
 import { isWithinEdits, wordsOf } from './words';
 
 test('case, accents, apostrophes and plurals make no difference to words', () => {
-  assert.deepEqual(wordsOf('Piña GUMMIES | Lulu’s Cookies #41'), wordsOf("pina gummy lulu's cookie 41"));
+  assert.deepEqual(wordsOf('Piña™ GUMMIES | Lulu’s Cookies #41'), wordsOf("pina gummy lulu's cookie 41"));
   assert.deepEqual(wordsOf('GG4 3.5g Glass'), ['gg', '4', '3.5', 'g', 'glass']);
 });
 

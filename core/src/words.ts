@@ -1,6 +1,7 @@
-/** Lower case, with no accents or apostrophes. */
+/** Lower case, with no accents, apostrophes or trade marks. */
 export function foldText(text: string): string {
   return text
+    .replace(/[™®]/g, '')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'‘’`´]/g, '')
     .toLowerCase();

@@ -24,7 +24,7 @@ export function plainText(text: string | null): string {
   if (!text) return '';
   const read = text.slice(0, MOST_READ);
   if (/^[ -&(-_a-~]*$/.test(read)) return read.toLowerCase();
-  return foldText(read.replace(/[™®]/g, '')).replace(/⁄/g, '/').slice(0, MOST_READ);
+  return foldText(read).replace(/⁄/g, '/').slice(0, MOST_READ);
 }
 
 export function wordingOf(text: ItemText): Wording {

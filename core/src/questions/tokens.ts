@@ -15,7 +15,7 @@ const SYMBOLS: Record<string, string> = { '&': 'and', '@': 'at' };
 
 /** Emoji and punctuation fall away. Reading stops at twice the longest question, which folding can lengthen. */
 export function tokensOf(text: string): Token[] {
-  const folded = foldText(text.slice(0, 2 * MAX_QUESTION_LENGTH).replace(/[™®]/g, ''))
+  const folded = foldText(text.slice(0, 2 * MAX_QUESTION_LENGTH))
     .replace(/⁄/g, '/')
     .replace(/(\d),(\d)(?!\d)/g, '$1.$2');
   const tokens: Token[] = [];
