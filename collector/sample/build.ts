@@ -94,6 +94,10 @@ export function buildSampleMarket(file: string, options: SampleOptions): void {
       db,
       stores.map(({ record }) => record),
     );
+    // Nothing reads the file until it is whole, so it is written once, with no log and no waiting for the disk.
+    db.exec(
+      'PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -100000',
+    );
     for (const store of stores) db.transaction(stockStore)(db, store, now, listingsPerStore, historyDays);
     reconcileProducts(db);
   } finally {

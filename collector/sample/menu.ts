@@ -6,14 +6,8 @@ import type { SampleStore } from './stores';
 
 function menuItemOn({ record }: SampleStore, stocked: Stocked, day: Day): MenuItem {
   const { itemId, text } = stocked;
-  return {
-    ...text,
-    ...priceOn(stocked, day),
-    itemId,
-    variantId: text.sizeLabel ?? 'each',
-    url: `${record.menuUrl}/${itemId}`,
-    offers: [],
-  };
+  const url = `${record.menuUrl}/${itemId}`;
+  return { itemId, variantId: text.sizeLabel ?? 'each', url, offers: [], ...text, ...priceOn(stocked, day) };
 }
 
 export function menuOn(store: SampleStore, assortment: readonly Stocked[], day: Day): Menu {

@@ -19,13 +19,14 @@ const SMALL_PRINT = anyOf(
     /\ball day(?: long)?\b|\bevery ?day(?! [a-z])|\bdaily\b|\b7 days a week\b/,
     /\b(?:plus|before|pre)[ -]tax\b|\+ ?tax\b/,
     /\b21\+/,
+    /\blimit (?:of )?\d{1,2}(?: per (?:customer|person|day|visit))?\b/,
   ],
   'g',
 );
 
 const FOR_SOME_SHOPPERS = anyOf([
   /\b(?:first|1st|second|2nd|third|3rd|next)[ -](?:\d )?(?:time|visit|purchase|order)/,
-  /\b(?:new|returning) (?:customer|patient|client|guest|shopper)|\bft[pcb]s?\b|\bwelcome\b/,
+  /\b(?:new|returning) (?:customer|patient|client|guest|shopper)|\bft[pcb]s?\b|\b(?:welcome|newcomers?|for new)\b/,
   /\b(?:members?(?:hip)?|loyalty|rewards?|vips?|points|subscribers?|sign.?ups?|refer(?:rals?)?|reviews?)\b/,
   /\b(?:veterans?|vets?|military|seniors?|students?|teachers?|nurses?|responders?|employees?|workers?|industry)\b/,
   /\b(?:ladies|women|locals|residents?|union|disab\w+|wisdom|[56]\d ?\+|[56]\d (?:and|or|&) (?:up|over|older))/,
@@ -34,11 +35,12 @@ const FOR_SOME_SHOPPERS = anyOf([
   /\b(?:coupons?|codes?|mention|show (?:this|your|us)|bring|donat\w+|wear|with (?:valid )?id|raffle|win)\b/,
   /\b(?:online|app|delivery|deliveries|pick.?up|curbside|drive.?thru|pre.?orders?|kiosk|cash|debit|pay by)\b/,
   /\b(?:spend\w{0,3}|minimum|min|orders?|purchases?|w\/ ?purchase|with (?:any|every|each|an?))\b/,
-  /\$[\d.]+ ?(?:\+|or more|(?:and|&) (?:up|over))|\bover \$/,
+  /\$[\d.]+ ?(?:\+|or more|(?:and|&) (?:up|over))|\bover [$\d]|\b(?:your|cart|basket) total\b/,
   /\bfirst \d+ (?:customer|people|shopper|guest)/,
 ]);
 
-const LEAST_QUANTITY = /\d ?\+(?! ?\d)|\d (?:[a-z]+ ){0,2}or more\b|\bwhen (?:you|u) buy|\bat least\b/;
+const LEAST_QUANTITY =
+  /\bbuy (?:any )?\d[^$%]{0,60}(?:(?:get|receive|for|\|) {1,2}\d+%(?<!get \S+(?: \S+)? for \d+%)|save [$\d])|\d ?\+(?! ?\d)|\d (?:[a-z]+ ){0,2}or more\b|\bwhen (?:you|u) buy|\bat least\b/;
 
 export interface Conditions {
   /** For members, first visits, a minimum spend and the like. */

@@ -1,4 +1,4 @@
-import type { Trait } from '../items';
+import type { ItemFacts, Trait } from '../items';
 import { brandsOf, type Brands } from './brands';
 import { GOODS, hasQualities } from './goods';
 import type { Offer, OfferCandidate } from './offer';
@@ -84,9 +84,12 @@ function targetsOf({ type, terms }: Offer, scope: Scope, brands: Brands): Target
 /** The listings that a title such as "Acme Wednesday" leaves an offer. */
 function underTitle({ title }: Scope, menu: Menu, brands: Brands): Test {
   const listed = listedTargets(title, brands);
-  const named = listed.flatMap((target) => target.brands);
-  if (named.length > 0) return (listing) => named.some(({ listings }) => listings.has(listing));
   const word = listed[0]?.names[0]?.words[0];
+  const named = [
+    ...listed.flatMap((target) => target.brands),
+    ...[...brands.values()].filter(({ words }) => words[0] === word),
+  ];
+  if (named.length > 0) return (listing) => named.some(({ listings }) => listings.has(listing));
   const leads: Test = ({ facts, words }) => facts.brand === null && words[0] === word;
   return word !== undefined && menu.some(leads) ? leads : () => true;
 }
@@ -118,4 +121,9 @@ export function coveredBy<Candidate extends OfferCandidate>(
     for (const listing of fixesPrice ? cheapestSort(listings) : listings) covered.add(listing);
   }
   return covered.size > 0 ? menu.filter((listing) => covered.has(listing)) : [];
+}
+
+/** A menu may put "$45 quarters" on every weight of a strain. The words then say which of them it is for. */
+export function isForSize({ sizes }: Offer, { category, size }: ItemFacts): boolean {
+  return category !== 'flower' || sizes.length === 0 || sizes.includes(size);
 }

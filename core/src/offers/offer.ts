@@ -17,6 +17,8 @@ export interface Offer {
   schedule: Schedule;
   /** The categories that the words name. */
   categories: Category[];
+  /** The sizes that worded terms are for; empty if they name none. */
+  sizes: string[];
   /** Null where the words leave open which items are meant. */
   scope: Scope | null;
 }

@@ -33,7 +33,7 @@ const TODAY = /\b(?:ends )?(?:today|tonight)s?(?: only)?\b/g;
 
 /** "1/8 only" is an eighth, or a day in January. */
 export const SIZE_OR_DATE = new RegExp(`${EDGE}${OUNCE_FRACTION}(?: only|\\)| ?- ?${OUNCE_FRACTION})`);
-export const MONTH_NAME = new RegExp(`\\b(?!may|mar\\b)${MONTH}\\b`);
+export const MONTH_NAME = new RegExp(`\\b(?!may|mar\\b)${MONTH}\\b`, 'g');
 
 /** NaN for a date that no calendar has. One without a year is the one nearest to `near`. */
 function dayNamed(date: string, near: Day): Day {

@@ -7,7 +7,7 @@ import { isPartOfDay } from './read-hours';
 import { readSchedule } from './read-schedule';
 import { readTerms } from './read-terms';
 import type { Schedule } from './schedule';
-import { categoriesIn, readScope } from './scope';
+import { readNamedGoods, readScope } from './scope';
 import { isSingleItem, type Terms } from './terms';
 import { LONGEST_OFFER, Wording } from './wording';
 
@@ -41,6 +41,7 @@ export function readOffer(stated: MenuOffer, seenAt: Instant): Offer {
     (wording.has(HAPPY_HOUR) && schedule.hours === null);
   const readWhole = stated.text.length <= LONGEST_OFFER;
   const knowsWhen = timing.sure || stated.schedule !== undefined;
+  const { categories, sizes } = readNamedGoods(wording);
   const terms = stated.terms ?? worded.terms;
   return {
     type: typeOf(terms, worded.type, schedule),
@@ -48,7 +49,8 @@ export function readOffer(stated: MenuOffer, seenAt: Instant): Offer {
     conditional,
     percentInWords: worded.percentInWords,
     schedule,
-    categories: categoriesIn(wording),
+    categories,
+    sizes: stated.terms ? [] : sizes,
     scope: readWhole ? readScope(wording, worded.tierCents) : null,
   };
 }

@@ -11,7 +11,7 @@ const QUALIFIED_WEEKDAY =
 const UNREAD_TIME = anyOf([
   /\d ?[ap]m\b|\d:\d\d\b|\d ?[ap]? ?- ?\d{1,2} ?[ap]?\b(?! ?(?:pack|pk|g|mg)\b|[.%/])/,
   /\b(?:tomorrow|noon|mornings|evenings|nights|until|till|ends|expires|starts|starting|coming soon|next week)\b/,
-  /\b(?:first|last) hour\b|\bof (?:the|each|every) month\b|@ (?:morning|afternoon|evening|night)/,
+  /\b(?:first|last) hour\b|\bof (?:the|each|every) month\b|@ (?:excluded|morning|afternoon|evening|night)/,
 ]);
 
 export interface ScheduleReading {
@@ -26,7 +26,7 @@ export function readSchedule(wording: Wording, seenAt: Instant): ScheduleReading
   const hours = readHours(wording);
   const weekdays = readWeekdays(wording);
   const qualified = wording.has(QUALIFIED_WEEKDAY);
-  const monthAlone = wording.has(MONTH_NAME) && !dates?.endsAt;
+  const monthAlone = wording.take(MONTH_NAME).length > 0 && !dates?.endsAt;
   return {
     schedule: { ...ALWAYS, ...dates, hours: hours ?? null, weekdays: qualified ? null : (weekdays ?? null) },
     sure:

@@ -17,7 +17,8 @@ export interface TermsReading {
 const MONEY = '\\$(\\d{1,4}(?:\\.\\d\\d?)?|\\.\\d\\d)(?!\\.?\\d)';
 const PERCENT = '(?<![\\d.$])(\\d{1,3}(?:\\.\\d)?)%';
 const COUNT = '(?<![\\w$./#:])(\\d{1,2})(?![\\w%/:]|\\.\\d|[ -]?(?:g|grams?|mg|pack|pk|ct)\\b)';
-const GOODS = '((?:[^|=$%!;]){0,70}?)';
+/** What is bought, up to anything that may bring in a second product. */
+const GOODS = '((?:(?!\\b(?:get|receive|add|with|plus|an?|(?:and|or) \\d+ )\\b|& \\d+ )[^|=$%!;+]){0,70}?)';
 const ONLY = '(?:(?:only|just) )?';
 const EACH = '( ?(?:/ ?)?(?:each|ea)\\b| apiece)?';
 const REWARD = `(?:[ ,:(-]{1,3}(?:(?:for|at) )?${ONLY}(?:(free)\\b|${PERCENT}(?: ?off\\b)?|${MONEY}(?! off)))?`;
@@ -48,7 +49,9 @@ const INEXACT = anyOf([
   /\b(?:up ?to|as (?:low|much) as|extra|additional|another|max(?:imum)?) (?:of )?[$\d]/,
   /\b(?:from|under|below|start\w{0,3} at|was|reg\.?|regularly|worth) \$/,
   /[%\d] ?(?:-|to|or|\/) ?\d{1,3}%(?<!\d - \d{1,3}%)|\$[\d.]+ ?(?:-|to) ?\$|\$[\d.]+-\d/,
-  /\$[\d.]+ ?(?:\/|per |a )(?:g|gram|mg)\b|\$[\d.]+ (?:value|credit|gift|(?:and|&|or) (?:under|less))/,
+  /\$[\d.]+ ?(?:\/|per |a )?(?:g|gram|mg)s?\b|\$[\d.]+ (?:value|credit|gift|(?:and|&|or) (?:under|less))/,
+  /\$[\d.]+ off (?:everything|store ?wide|(?:the |your )?(?:entire|whole))|\bbogo \d\d\b(?![%.]| ?m?g\b)/,
+  /(?<![\d./])[2-9] ?(?:grams for|oz\b(?!.{0,30}%))|\b(?:qp|lbs?)\b/,
   /\b(?:back|credit|rebate|bundles?|combos?)\b/,
 ]);
 const TAX_INCLUDED =
@@ -66,6 +69,8 @@ const MOST_ITEMS = 20;
 /** Written bare, a half ounce in grams looks like a count. */
 const HALF_OUNCE_GRAMS = 14;
 const NO_CHARGE = 100;
+/** Anything less is a giveaway with a purchase that the words leave out. */
+const LEAST_PRICE: Cents = 100;
 
 const centsOf = (dollars = ''): Cents => toCents(Number(dollars));
 
@@ -126,7 +131,7 @@ function takeSingleItemTerms(wording: Wording): (Terms | null)[] {
       percent > 0 && percent < NO_CHARGE ? ({ kind: 'percentOff', percent } as const) : null,
     ),
     ...amounts.map((cents) => (cents > 0 ? ({ kind: 'amountOff', cents } as const) : null)),
-    ...prices.map((cents) => (cents > 0 ? ({ kind: 'price', cents } as const) : null)),
+    ...prices.map((cents) => (cents >= LEAST_PRICE ? ({ kind: 'price', cents } as const) : null)),
   ];
 }
 
@@ -136,9 +141,16 @@ function leavesQuantity(wording: Wording, terms: Terms): boolean {
   return numbers.some((number) => number <= (terms.kind === 'price' ? 100 : MOST_ITEMS));
 }
 
+/** "Cart & battery $25" may be the price of both. */
+function mayBeBundle({ rest }: Wording): boolean {
+  const parts = rest.split(/[+&]|\bw\/|\b(?:and|with|plus)\b/);
+  return parts.filter(namesGoods).length > 1 && !/\b(?:each|ea|all|any)\b/.test(rest);
+}
+
 export function readTerms(wording: Wording): TermsReading {
   const type = wording.has(ANY_BUY_AND_GET) ? 'bogo' : wording.has(ANY_MULTIBUY) ? 'multibuy' : 'sale';
   const inexact = wording.has(INEXACT) || (wording.has(TAX_INCLUDED) && wording.has(/\$/));
+  const bundle = mayBeBundle(wording);
   const tiers = [...wording.take(SINGLE_OR), ...wording.take(TIER)].map(([dollars]) => centsOf(dollars));
   const stated = [
     ...takeBuyAndGets(wording),
@@ -152,7 +164,7 @@ export function readTerms(wording: Wording): TermsReading {
   const sure =
     only && !inexact && tiers.length < 2 && !wording.has(UNREAD_TERMS) && !leavesQuantity(wording, only);
   return {
-    terms: sure ? only : null,
+    terms: sure && !(bundle && only.kind === 'price') ? only : null,
     type,
     percentInWords: only?.kind === 'percentOff' ? only.percent : null,
     tierCents: tiers[0] ?? null,

@@ -6,9 +6,9 @@ const EVERY_DAY = INITIALS.map((_, weekday) => weekday);
 export const WEEKDAY = '(?:sun|mon|tues|wednes|thurs|fri|satur)days?';
 const ANY_DAY = `(?:${WEEKDAY}|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat)\\b`;
 const THROUGH = '(?:-|to|thru|through)';
-const JOINED = `\\.? ?(?:${THROUGH}|,? ?(?:and|&)|[,+/]) ?`;
-/** "Sun" and "Sat" alone are as often sun-grown and sativa. */
-const LONE_DAY = `(?:${WEEKDAY}|mon|tues?|weds?|thu(?:rs?)?|fri|week(?:day|end)s?|m-f)\\b|(?:sun|sat)(?= only| ?[|:)]| ?$)`;
+const JOINED = `\\.? ?(?:${THROUGH}|,? ?(?:and|&)|[,+/ ]) ?`;
+/** "Sun" and "Sat" alone are as often sun-grown and sativa, and Sunday Driver is a strain. */
+const LONE_DAY = `(?:${WEEKDAY}(?! driver)|mon|tues?|weds?|thu(?:rs?)?|fri|week(?:day|end)s?|m-f)\\b|(?:sun|sat)(?= only| ?[|:)]| ?$)`;
 const DAY_LIST = new RegExp(`\\b(${ANY_DAY}(?:${JOINED}${ANY_DAY}){1,6}|${LONE_DAY})`, 'g');
 const DAY_OR_RANGE = new RegExp(`(${ANY_DAY})(?:\\.? ?${THROUGH} ?(${ANY_DAY}))?`, 'g');
 

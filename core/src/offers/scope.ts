@@ -57,9 +57,10 @@ const OUNCES = '(?:oz|ounce|zip)s?';
 const SIZES: [RegExp, string][] = [
   [new RegExp(`\\b(?:1/8(?:th)?s?|8ths?|eighths?)(?: ?${OUNCES})?\\b`, 'g'), ' 3.5g # '],
   [new RegExp(`\\b(?:1/4(?:th)?s?|quarters?)(?: ?${OUNCES})?\\b(?! ?g)`, 'g'), ' 7g # '],
-  [new RegExp(`\\b(?:(?:1/2|half)[ -]?${OUNCES}|halves)\\b`, 'g'), ' 14g # '],
+  [new RegExp(`\\b(?:(?:1/2|half)[ -]?${OUNCES}|halves|1/2s)\\b`, 'g'), ' 14g # '],
   [new RegExp(`(?<![\\d.] ?)\\b(?:1 ?|full )?${OUNCES}\\b`, 'g'), ' 28g # '],
   [/\b(?:1\/2|half)[ -]?(?:g|gram)s?\b/g, ' 0.5g '],
+  [/\bfull[ -]grams?\b/g, ' 1g '],
   [/(\d)[ -]?(?:g|gram)s?\b/g, '$1g'],
   [/(\d) mg\b/g, '$1mg'],
   [/(\d)[ -]?(?:packs?|pk|ct)\b/g, '$1pk'],
@@ -82,11 +83,14 @@ export function readScope(wording: Wording, tierCents: Cents | null): Scope | nu
   if (wording.has(UNSTATED_CHOICE) || wording.has(TRAILING_EXCLUSION)) return null;
   const fullPriceOnly = wording.take(FULL_PRICE).length > 0;
   const excluded = [...wording.take(NEGATION, ' '), ...wording.take(EXCLUSION)].join(OR);
-  const storewide = wording.take(STOREWIDE).length > 0 || wording.has(ALL_ITEMS);
+  const wholeStore = wording.take(STOREWIDE).length > 0;
+  const storewide = wholeStore || wording.has(ALL_ITEMS);
   const sweeping = storewide || wording.has(/\b(?:all|any)\b/);
 
   const [first = '', ...others] = wording.rest.split(PHRASE_END).filter((phrase) => phrase.trim());
-  const isTitle = TITLE.test(first) && !/=|\b(?:all|any)\b/.test(first) && sweeping;
+  // In "Acme Sale: 20% off all products" the first phrase says whose.
+  const isTitle =
+    TITLE.test(first) && !/=|\b(?:all|any)\b/.test(first) && (storewide ? wholeStore : sweeping);
   const title = isTitle ? tokensOf(first) : [];
   const included = tokensOf((isTitle ? others : [first, ...others]).join(BREAK));
   // "Vape Sale: 20% off everything" is on vapes.
@@ -95,9 +99,12 @@ export function readScope(wording: Wording, tierCents: Cents | null): Scope | nu
   return { included, excluded: tokensOf(excluded), title, storewide, sweeping, fullPriceOnly, tierCents };
 }
 
-/** The categories that the words name, whether or not they say which items. */
-export function categoriesIn(wording: Wording): Category[] {
+/** The categories and sizes that the words name, whether or not they say which items. */
+export function readNamedGoods(wording: Wording): { categories: Category[]; sizes: string[] } {
   const tokens = tokensOf(wording.rest.replace(EXCLUSION, BREAK));
-  const named = tokens.flatMap((token) => GOODS.get(token)?.category ?? []);
-  return named.length === 0 && tokens.includes(BY_THE_OUNCE) ? ['flower'] : [...new Set(named)];
+  const categories = [...new Set(tokens.flatMap((token) => GOODS.get(token)?.category ?? []))];
+  return {
+    categories: categories.length === 0 && tokens.includes(BY_THE_OUNCE) ? ['flower'] : categories,
+    sizes: tokens.filter(isSize),
+  };
 }

@@ -54,7 +54,7 @@ export class Wording {
     const matches = [...this.rest.matchAll(pattern)].map((match) =>
       match.slice(1).map((group) => group ?? ''),
     );
-    if (matches.length > 0) this.rest = this.rest.replace(pattern, leave);
+    if (matches.length > 0) this.rest = this.rest.replace(pattern, leave).replace(/ +/g, ' ');
     return matches;
   }
 }
