@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { MenuItem } from '@eighth-mile/core';
+import { listingWords, pricesAt, readItem, type Menu, type MenuItem } from '@eighth-mile/core';
 import type { Provider } from '../catalog/store-record';
 import { formatHours } from '../collector/files/hours-cell';
 import { readInput, type Input } from '../collector/files/input';
@@ -39,6 +39,32 @@ async function check(name: string, run: () => string | Promise<string>): Promise
   }
 }
 
+/** Times at which the saved replies' specials were running. */
+const READ_AT = ['2025-06-29T16:00Z', '2025-12-31T16:00Z', '2026-06-01T16:00Z'].map(Date.parse);
+
+/** The offers on an item must leave the shopper with the very price that the menu shows. */
+function assertOffersKeepPrices({ items, offers }: Menu): void {
+  assert.deepEqual(offers, []);
+  for (const checkedAt of READ_AT) {
+    const listings = items
+      .filter((item) => item.offers.length > 0)
+      .map((item) => {
+        const facts = readItem(item);
+        return { ...item, facts, words: listingWords(item, facts), checkedAt };
+      });
+    for (const [item, cents] of pricesAt(
+      { storeId: 'check', taxIncluded: false, listings, offers: [] },
+      checkedAt,
+    )) {
+      assert.equal(
+        cents,
+        item.priceCents,
+        `${item.name} costs ${cents} under its offers, not ${item.priceCents}`,
+      );
+    }
+  }
+}
+
 /** Every price must agree, and nothing but the menu's length may be amiss. */
 function readAgainst(format: Provider, inputs: Input[], expected: string[], complete: boolean): MenuReading {
   const reading = readSavedMenu(format, inputs);
@@ -49,6 +75,7 @@ function readAgainst(format: Provider, inputs: Input[], expected: string[], comp
   assert.deepEqual(found.sort(), expected.sort());
   assert.equal(reading.problems.length, complete ? 0 : 1, reading.problems.join('; '));
   assert.deepEqual(reading.notes, []);
+  assertOffersKeepPrices(reading.menu);
   return reading;
 }
 

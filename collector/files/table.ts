@@ -9,7 +9,7 @@ const MAX_LINE_LENGTH = 50_000;
 const DELIMITERS = [',', ';', '\t'];
 
 /** Column names match whatever their case, spaces and punctuation. */
-export interface Columns<C extends string> {
+interface Columns<C extends string> {
   required: readonly C[];
   optional?: readonly C[];
 }
@@ -22,7 +22,7 @@ export interface Row<C extends string> {
   problem: string | null;
 }
 
-export interface Table<C extends string> {
+interface Table<C extends string> {
   /** The asked-for columns that the file has. */
   columns: C[];
   rows: Row<C>[];

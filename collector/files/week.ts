@@ -1,6 +1,6 @@
 /** Sunday first, as `OpeningHours.weekday` counts. */
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-export const EVERY_WEEKDAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
+const EVERY_WEEKDAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
 const RANGE_SEPARATOR = /\s*[-–—]\s*|\s+to\s+/i;
 
 /** "9:00 PM", "9pm" or "21:00" in minutes after midnight, else null. */

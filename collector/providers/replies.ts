@@ -38,7 +38,7 @@ export function listOf<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
     .transform((list) => list ?? []);
 }
 
-export function readReply(input: Input): Reply {
+function readReply(input: Input): Reply {
   const body = textOf(input);
   try {
     return { name: input.name, json: JSON.parse(body) };

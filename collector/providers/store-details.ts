@@ -4,7 +4,7 @@ import { parseClock, toClockText } from '../files/week';
 import type { StoreDetails } from './provider';
 
 /** Each weekday's opening and closing times in the provider's spelling, Sunday first. */
-export type StatedWeek = (readonly (string | null | undefined)[])[][];
+type StatedWeek = (readonly (string | null | undefined)[])[][];
 
 /** One unreadable time makes the whole week unknown, since a missing day would read as closed. */
 function readWeek(week: StatedWeek): OpeningHours[] {

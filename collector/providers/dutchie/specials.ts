@@ -73,7 +73,7 @@ export interface SpecialsContext {
   notes: string[];
 }
 
-export interface PricedOption {
+interface PricedOption {
   option: string;
   regular: Cents;
   salePrice: Cents | null;

@@ -113,7 +113,7 @@ export function dutchiePage(store: FakeStore, page = 1) {
   };
 }
 
-export function weedmapsListing(store: FakeStore) {
+function weedmapsListing(store: FakeStore) {
   const { name, address, city, zip, state, lat, lng, phone } = { ...USUAL, ...store };
   return {
     id: `number-of-${store.menuId}`,
@@ -155,7 +155,7 @@ export function weedmapsPage(store: FakeStore, page = 1) {
   return { data: { menu_items }, meta: { total_menu_items: store.items.length, has_taxes_included: false } };
 }
 
-export function sweedStore(store: FakeStore) {
+function sweedStore(store: FakeStore) {
   return {
     id: store.menuId,
     url: `https://shop.example/${store.menuId}`,
@@ -187,7 +187,7 @@ export function sweedPage(store: FakeStore, page = 1) {
   return { page, total: store.items.length, list, promos: store.offers ?? [] };
 }
 
-export function csvFeed({ items }: FakeStore): string {
+function csvFeed({ items }: FakeStore): string {
   return writeTable(
     ['item_id', 'name', 'brand', 'category', 'size', 'price', 'original_price'],
     items.map((item) => ({
