@@ -5,11 +5,14 @@ import { squash } from './likeness';
 const JOINING_WORDS = new Set(['the', 'and', 'n']);
 const MOST_BRAND_WORDS = 5;
 
-export const nameWordsOf = (text: string): string[] =>
-  wordsOf(text.replace(/[™®]/g, '')).filter((word) => !JOINING_WORDS.has(word));
+/** Nobody counts a letter past two. */
+const STRETCHED = /([a-z])\1{2,}/gi;
+const ZERO_FOR_O = /(?<=[a-z])0(?=[a-z]{2})/gi;
 
-/** Spaces, a plural and a letter tripled or only doubled make no difference. */
-const keyOf = (words: readonly string[]): string => squash(words).replace(/([a-z])\1{2,}/g, '$1$1');
+export function nameWordsOf(text: string): string[] {
+  const plain = text.replace(/[™®]/g, '').replace(ZERO_FOR_O, 'o').replace(STRETCHED, '$1$1');
+  return wordsOf(plain).filter((word) => !JOINING_WORDS.has(word));
+}
 
 function withoutCompanyWords(words: readonly string[]): readonly string[] {
   let end = words.length;
@@ -27,12 +30,12 @@ export interface Brand {
 
 export function readBrand(text: string): Brand | null {
   const words = nameWordsOf(text).slice(0, MOST_BRAND_WORDS);
-  const key = keyOf(withoutCompanyWords(words));
+  const key = squash(withoutCompanyWords(words));
   if (!key) return null;
-  const mentions = new Set(words.map((_, index) => keyOf(words.slice(0, index + 1))));
+  const mentions = new Set(words.map((_, index) => squash(words.slice(0, index + 1))));
   const [first = ''] = words;
-  if (words.length > 1 && TELLING_WORDS.has(first)) mentions.delete(keyOf([first]));
-  if (words.length > 2) mentions.add(keyOf(words.map((word) => word.charAt(0))));
+  if (words.length > 1 && TELLING_WORDS.has(first)) mentions.delete(squash([first]));
+  if (words.length > 2) mentions.add(squash(words.map((word) => word.charAt(0))));
   return { key, mentions };
 }
 
@@ -49,7 +52,7 @@ export function mentionAt(
   keys: ReadonlySet<string>,
 ): Mention | undefined {
   for (let length = Math.min(MOST_BRAND_WORDS, words.length - start); length > 0; length--) {
-    const key = keyOf(words.slice(start, start + length));
+    const key = squash(words.slice(start, start + length));
     if (!keys.has(key)) continue;
     // A brand called "Cookies" is not named by "Animal Cookies".
     if (start > 0 && length === 1 && TELLING_WORDS.has(words[start] ?? '')) continue;

@@ -71,9 +71,12 @@ function splitByMaker<V extends Variant>(names: V[][]): V[][] {
   const guestOf = ({ spelling }: V): string => `${spelling.source} ${spelling.claim}`;
   const counts = new Map<string, { names: number; shared: number }>();
   for (const name of names) {
-    for (const guest of new Set(name.map(guestOf))) {
-      const count = counts.get(guest) ?? { names: 0, shared: 0 };
-      counts.set(guest, { names: count.names + 1, shared: count.shared + Number(name.some(isStated)) });
+    for (const [guest, [variant]] of groupBy(name, guestOf)) {
+      const { names, shared } = counts.get(guest) ?? { names: 0, shared: 0 };
+      const isShared = name.some(
+        ({ spelling }) => spelling.claim === spelling.maker && spelling.source !== variant.spelling.source,
+      );
+      counts.set(guest, { names: names + 1, shared: shared + Number(isShared) });
     }
   }
   const statedNames = names.filter((name) => name.some(isStated)).length;

@@ -1,4 +1,5 @@
 import { nameParts, type Category, type ItemFacts, type ItemText } from '@eighth-mile/core';
+import { LRUCache } from 'lru-cache';
 import { attributesOf, RATIO, type Attributes } from './attributes';
 import { mentionAt, nameWordsOf, readBrand, type Brand } from './brands';
 import { codeIn } from './codes';
@@ -30,7 +31,7 @@ function markBrand(words: string[], brand: Brand | null): string[] {
   const marked: string[] = [];
   for (let at = 0; at < words.length; at++) {
     const word = words[at] ?? '';
-    const mention = brand && mentionAt(words, at, brand.mentions);
+    const mention = brand && brand.key[0] === word[0] && mentionAt(words, at, brand.mentions);
     marked.push(mention ? `|${BRAND_MARK}|` : (SAME_WORDS.get(word) ?? word));
     if (mention) at += mention.length - 1;
   }
@@ -53,10 +54,10 @@ function withoutMarks(marked: string[]): string[] {
   return longer.length > 0 ? longer : phrases;
 }
 
-export function describe(storeId: string, text: ItemText, facts: ItemFacts): Description {
+function describeGoods(text: ItemText, facts: ItemFacts): Description {
   const brand = facts.brand === null ? null : readBrand(facts.brand);
   const attributes = attributesOf(text.name, facts);
-  const filler = fillerOf(facts.category, attributes.stated.form);
+  const filler = fillerOf(facts, attributes.stated.form);
   const marked = markedPhrasesOf(text.name, brand, filler);
   const named = withoutMarks(marked);
   const code = codeIn(text.name, named);
@@ -67,11 +68,21 @@ export function describe(storeId: string, text: ItemText, facts: ItemFacts): Des
   // Some menus give every strain of a line the same name, and tell them apart only by this field.
   else if (!squash(named).includes(squash(strain))) attributes.stated.strain = squash(strain);
   return {
-    source: brand?.key ?? STORE_MARK + storeId,
+    source: brand?.key ?? '',
     opensWithBrand: marked[0] === BRAND_MARK,
     category: facts.category,
     phrases,
     code,
     ...attributes,
   };
+}
+
+/** Stores on one provider share most of their names. */
+const recent = new LRUCache<string, Description>({ max: 30_000 });
+
+export function describe(storeId: string, text: ItemText, facts: ItemFacts): Description {
+  const key = JSON.stringify([text.name, facts]);
+  const description = recent.get(key) ?? describeGoods(text, facts);
+  recent.set(key, description);
+  return { ...description, source: description.source || STORE_MARK + storeId };
 }

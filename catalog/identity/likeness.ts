@@ -4,7 +4,10 @@ import { TELLING_WORDS } from './lexicon';
 const SHORTEST_FOR_TYPO = 6;
 
 /** One text for a name however it is spaced. Stemming may have cost a run-together name its last letter. */
-export const squash = (phrases: readonly string[]): string => phrases.join('').replace(/ |(?<=.{5})s$/g, '');
+export function squash(phrases: readonly string[]): string {
+  const joined = phrases.join('').replaceAll(' ', '');
+  return joined.length > 5 && joined.endsWith('s') ? joined.slice(0, -1) : joined;
+}
 
 /** "cndy" for "candy": the same consonants, and some of the vowels. */
 function dropsVowels(short: string, long: string): boolean {

@@ -30,8 +30,14 @@ function placeSome(sql: Statements, place: Place): boolean {
 export function reconcileProducts(db: Catalog): { merged: number } {
   const sql = statementsOf(db);
   let merged = 0;
+  let brands: ReturnType<typeof sql.brands.all> = [];
+  let place = placeAmong(brands);
   const workAWhile = db.transaction((): boolean => {
-    const place = placeAmong(sql.brands.all());
+    // Another process may have added brands between two transactions.
+    if (sql.brandCount.get() !== brands.length) {
+      brands = sql.brands.all();
+      place = placeAmong(brands);
+    }
     const changedStores = new Set<string>();
     const until = performance.now() + TRANSACTION_MS;
     const step = (): boolean => {

@@ -44,6 +44,7 @@ export const statementsOf = remember((db: Catalog) => ({
   addBrand: db.prepare<[string, string]>('INSERT OR IGNORE INTO brands VALUES (?, ?)'),
 
   brands: db.prepare<[], { key: string; category: string }>('SELECT key, category FROM brands'),
+  brandCount: db.prepare<[], number>('SELECT count(*) FROM brands').pluck(),
   unplaced: db.prepare<[limit: number], DescriptionRow>(
     `${DESCRIPTIONS} WHERE id > (SELECT done_through FROM placing) ORDER BY id LIMIT ?`,
   ),
