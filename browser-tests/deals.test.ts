@@ -42,7 +42,7 @@ test('acceptance 5, 6 and 10: sorting, the category chips and the stale label', 
       await page.getByRole('radio', { name: 'Top discount' }).click();
       const byDiscount = await dealCards(page);
       assert.deepEqual(
-        byDiscount.slice(0, -1).map((card) => /(\d+)% off/.exec(card)![1]),
+        byDiscount.slice(0, -1).map((card) => /save (\d+)%/.exec(card)![1]),
         ['50', '40', '27', '25', '20'],
       );
       assert.match(byDiscount.at(-1)!, /^SaleFirst visit/);

@@ -28,13 +28,14 @@ interface Props {
 
 export function ItemBadges({ deal, grade, lowestEver, stale, showDiscount }: Props): ReactElement | null {
   const gradeLabel = grade && GRADE_LABELS[grade];
+  // Worded "save 50%", since "BOGO 50% off" is how stores name a different deal.
   const percent = showDiscount && deal?.discountPct ? Math.round(deal.discountPct) : 0;
   if (!deal && !gradeLabel && !lowestEver && !stale) return null;
   return (
     <View style={styles.badges}>
       {deal && (
         <Badge
-          label={DEAL_LABELS[deal.type] + (percent ? ` · ${percent}% off` : '')}
+          label={DEAL_LABELS[deal.type] + (percent ? ` · save ${percent}%` : '')}
           tone={deal.usualPrice ? 'muted' : 'violet'}
         />
       )}

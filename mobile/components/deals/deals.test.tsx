@@ -39,11 +39,11 @@ test('acceptance 5: sorted by discount, cards fall in discount and those with no
     (card) => within(card).getByText(/^(Sale|Multi-buy|BOGO|Happy hour)( · |$)/).props.children,
   );
   expect(badges).toEqual([
-    'BOGO · 50% off',
-    'Sale · 37% off',
-    'Multi-buy · 27% off',
-    'Sale · 25% off',
-    'Happy hour · 20% off',
+    'BOGO · save 50%',
+    'Sale · save 37%',
+    'Multi-buy · save 27%',
+    'Sale · save 25%',
+    'Happy hour · save 20%',
     'Sale',
   ]);
 });
