@@ -162,3 +162,13 @@ test('paging repeats and skips nothing, and says when the data changed under it'
   shop.apply('b', MONDAY, items.slice(1));
   assert.throws(() => page(cursor), { code: 'stale_cursor' });
 });
+
+test('an offer on every weight of a strain prices only the weight that it names', () => {
+  const shop = openShop();
+  const deal = '$45 quarters';
+  shop.apply('a', MONDAY, [
+    item('Soap', 60, { sizeLabel: '7g', deal }),
+    item('Soap', 180, { sizeLabel: '28g', deal }),
+  ]);
+  assert.deepEqual(shop.brief('soap', MONDAY), ['a Soap 4500', 'a Soap 18000']);
+});

@@ -1,12 +1,17 @@
-import { exactPriceUnder, toCents, type Cents, type MenuOffer, type Terms } from '@eighth-mile/core';
+import {
+  exactPriceUnder,
+  ROUNDING_CENTS,
+  toCents,
+  type Cents,
+  type MenuOffer,
+  type Terms,
+} from '@eighth-mile/core';
 import { z } from 'zod';
 import { quoted } from '../../files/input';
 import { isQuantityOffer } from '../offer-words';
 import { filledText, flag, identifier, listOf, numeric, optionalText } from '../replies';
 import { readTiming, timingFields, type Timing } from './timing';
 
-/** Menus round a percentage their own way. */
-const ROUNDING_CENTS = 2;
 /** "Free" is often a cent. */
 const LEAST_REAL_PRICE: Cents = 100;
 

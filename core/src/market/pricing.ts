@@ -1,5 +1,5 @@
 import { discountPct, withoutTax, type Cents } from '../money';
-import { exactPriceUnder, isRunning, isSingleItem, type Offer } from '../offers';
+import { exactPriceUnder, isRunning, isSingleItem, ROUNDING_CENTS, type Offer } from '../offers';
 import type { Instant } from '../time';
 import type { PriceableListing } from './stock';
 import { linkOffers, type OfferedMenu, type OfferLink, type StoreOffer } from './store-offers';
@@ -23,8 +23,6 @@ export interface Pricing {
 }
 
 const NO_SAVINGS: readonly Saving[] = [];
-/** Menus round a percentage their own way. */
-const ROUNDING_CENTS = 2;
 
 export const isRunningNow = ({ offer }: Saving): boolean => offer?.running ?? true;
 

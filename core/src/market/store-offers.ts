@@ -1,6 +1,6 @@
 import { RANKED_FOR_MS } from '../freshness';
 import type { MenuOffer } from '../menu';
-import { coveredBy, readOffer, spellToday, type Offer, type Spell } from '../offers';
+import { coveredBy, isForSize, readOffer, spellToday, type Offer, type Spell } from '../offers';
 import type { Instant } from '../time';
 import { hashText } from './hash';
 import type { PriceableListing, SeenOffer } from './stock';
@@ -70,8 +70,10 @@ export function linkOffers(stock: OfferedMenu, now: Instant): LinkedOffers {
   };
 
   for (const listing of stock.listings) {
-    for (const stated of listing.offers)
-      link(listing, { offer: note(stated, listing.checkedAt), attached: true });
+    for (const stated of listing.offers) {
+      const offer = note(stated, listing.checkedAt);
+      if (isForSize(offer.reading, listing.facts)) link(listing, { offer, attached: true });
+    }
   }
 
   const current = stock.offers.filter(({ checkedAt }) => now < checkedAt + RANKED_FOR_MS);

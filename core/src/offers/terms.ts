@@ -9,6 +9,9 @@ export type Terms =
   /** Buy `buy` at the regular price and get `get` more at `percentOff`, or at `eachCents` where that is set. */
   | { kind: 'buyAndGet'; buy: number; get: number; percentOff: number; eachCents?: Cents };
 
+/** How far a menu's own price may lie from `exactPriceUnder`, since menus round their own way. */
+export const ROUNDING_CENTS = 2;
+
 /** What one item costs under the terms, not yet rounded, so that BOGO is 50% off an odd price too. */
 export function exactPriceUnder(terms: Terms, regular: Cents): number {
   switch (terms.kind) {
