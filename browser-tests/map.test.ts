@@ -215,7 +215,7 @@ test('the sheet keeps its pin in view, drags, outlasts Item detail, and closes o
       await pin.click();
       const handle = await atRest(page.getByTestId('sheet-handle'));
       const [pill, map] = [await atRest(pin), await atRest(page.getByTestId('map'))];
-      assert.ok(pill.y >= map.y && pill.y + pill.height <= handle.y);
+      assert.ok(pill.y >= map.y && pill.y + pill.height <= handle.y, JSON.stringify({ pill, map, handle }));
 
       await page.mouse.move(180, handle.y + 8);
       await page.mouse.down();

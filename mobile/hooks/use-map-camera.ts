@@ -7,8 +7,8 @@ import { PILL_BOX } from '@/lib/map/pin-layout';
 export interface MapCamera {
   /** Where the map last came to rest. Pins are laid out for this. */
   current: Camera;
-  /** Where the map is to go. It moves whenever this becomes another object. */
-  target: Camera | null;
+  /** Where the map was last sent. It moves whenever this becomes another object. */
+  target: Camera;
   moveTo(camera: Camera): void;
   fitRadius(): void;
   onSettled(camera: Camera): void;
@@ -19,16 +19,30 @@ export function useMapCamera({ lat, lng, radiusMi }: Area, view: Size): MapCamer
   // With a pill's size as the margin, a store on the very edge of the radius is still whole.
   const home = useMemo(() => fitArea({ lat, lng, radiusMi }, view, PILL_BOX), [lat, lng, radiusMi, view]);
   const areaKey = `${lat} ${lng} ${radiusMi}`;
-  const [away, setAway] = useState<{ areaKey: string; current: Camera; target: Camera | null } | null>(null);
-  if (away && away.areaKey !== areaKey) setAway(null);
+  const [away, setAway] = useState<Camera | null>(null);
+  // Coming to rest never changes the target: the end of one move could otherwise cancel the next.
+  const [target, setTarget] = useState(home);
+  const current = away ?? home;
 
-  const { current, target } = away ?? { current: home, target: home };
+  function fitRadius(): void {
+    setAway(null);
+    setTarget({ ...home });
+  }
+  function moveTo(camera: Camera): void {
+    setAway(current);
+    setTarget(camera);
+  }
+
+  const [fitted, setFitted] = useState({ home, areaKey });
+  if (fitted.home !== home) {
+    setFitted({ home, areaKey });
+    if (!away || fitted.areaKey !== areaKey) fitRadius();
+  }
   return {
     current,
     target,
-    moveTo: (camera) => setAway({ areaKey, current, target: camera }),
-    fitRadius: () => setAway(null),
-    onSettled: (camera) =>
-      setAway(sameView(camera, home) ? null : { areaKey, current: camera, target: null }),
+    moveTo,
+    fitRadius,
+    onSettled: (camera) => setAway(sameView(camera, home) ? null : camera),
   };
 }

@@ -7,8 +7,9 @@ import { animateToRegion, markerRendered } from '@/testing/maps-mock';
 import { MARKET, NOW } from '@/testing/market';
 import { MemoryApiClient } from '@/testing/memory-api-client';
 import { passTime } from '@/testing/render-app';
+import { tap } from '@/testing/shopper';
 
-import { layOutMap, openMap, pills, press } from './testing/map-screen';
+import { layOutMap, openMap, pills } from './testing/map-screen';
 
 const [LANTERN, NORTHLINE] = MARKET;
 const TEN_PM = NOW + 12 * 3_600_000;
@@ -37,26 +38,26 @@ test('opens on eighths of flower, fitted to the radius, with the map’s own ext
 test('chips change the pins, keep the view, and are remembered', async () => {
   const app = await openMap();
   animateToRegion.mockClear();
-  await press('checkbox', 'No shake');
+  await tap('checkbox', 'No shake');
   expect(pills()[0]).toBe('Northline Provisions, $15 3.5g, cheapest');
-  await press('radio', '28g');
+  await tap('radio', '28g');
   expect(summary()).toHaveTextContent('2 of 3 stores · from $90');
   expect(screen.getAllByTestId('map-dot')).toHaveLength(1);
-  await press('radio', 'Edible');
+  await tap('radio', 'Edible');
   expect(pills()[0]).toBe('Lantern Leaf, $5 200mg, cheapest');
   expect(animateToRegion).not.toHaveBeenCalled();
 
   await app.restart({ url: '/map' });
   await layOutMap();
   expect(screen.getByRole('radio', { name: 'Edible' })).toBeChecked();
-  await press('radio', 'Flower');
+  await tap('radio', 'Flower');
   expect(screen.getByRole('radio', { name: '28g' })).toBeChecked();
   expect(screen.getByRole('checkbox', { name: 'No shake' })).toBeChecked();
 });
 
 test('"Open now" follows the clock with no new request', async () => {
   const { api } = await openMap({ now: TEN_PM - 61 * 60_000 });
-  await press('checkbox', 'Open now');
+  await tap('checkbox', 'Open now');
   expect(pills()).toHaveLength(2);
   await passTime(60_000);
   expect(pills()).toEqual(['Northline Provisions, $15 3.5g, cheapest']);
@@ -65,16 +66,30 @@ test('"Open now" follows the clock with no new request', async () => {
 
 test('a merged pin zooms in, and the button comes back to the radius', async () => {
   await openMap({ api: northlineAt(42.335, -83.07) });
-  await press('button', /^2 stores, from \$9/);
+  await tap('button', /^2 stores, from \$9/);
   expect(pills()).toHaveLength(2);
   expect(screen.queryByTestId('store-sheet')).toBeNull();
-  await press('button', 'Show the whole radius');
+  await tap('button', 'Show the whole radius');
   expect(pills()).toHaveLength(1);
+});
+
+test('the end of an earlier move does not call the map back, and the list keeps its view', async () => {
+  await openMap({ api: northlineAt(42.335, -83.07) });
+  const home = screen.getByTestId('map').props.initialRegion;
+  animateToRegion.mockClear();
+  act(() => {
+    fireEvent.press(screen.getByRole('button', { name: /^2 stores/ }));
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', home);
+  });
+  expect(animateToRegion.mock.lastCall[0].longitudeDelta).toBeLessThan(home.longitudeDelta / 2);
+  await tap('button', 'Show list');
+  await tap('button', 'Show map');
+  expect(pills()).toHaveLength(2);
 });
 
 test('the summary opens the cheapest store, even from inside a merged pin', async () => {
   await openMap({ api: northlineAt(42.335, -83.07) });
-  await press('button', /See cheapest/);
+  await tap('button', /See cheapest/);
   expect(
     within(screen.getByTestId('store-sheet')).getByRole('heading', { name: 'Lantern Leaf' }),
   ).toBeOnTheScreen();
@@ -82,7 +97,7 @@ test('the summary opens the cheapest store, even from inside a merged pin', asyn
 
 test('stores at one spot open as a short list', async () => {
   await openMap({ api: northlineAt(LANTERN.lat, LANTERN.lng) });
-  await press('button', /^2 stores/);
+  await tap('button', /^2 stores/);
   expect(screen.getByText('2 stores here')).toBeOnTheScreen();
   fireEvent.press(screen.getAllByTestId('store-row')[1]);
   await passTime(10);
@@ -96,8 +111,8 @@ test('selecting a pin renders only the pins that change, and a passing minute no
     await step();
     return new Set(markerRendered.mock.calls.map(([id]) => id).filter(Boolean));
   };
-  expect(await rendered(() => press('button', /^Lantern Leaf, /))).toEqual(new Set(['s1']));
-  expect(await rendered(() => press('button', /^Northline Provisions, /))).toEqual(new Set(['s1', 's2']));
+  expect(await rendered(() => tap('button', /^Lantern Leaf, /))).toEqual(new Set(['s1']));
+  expect(await rendered(() => tap('button', /^Northline Provisions, /))).toEqual(new Set(['s1', 's2']));
   expect(await rendered(() => passTime(60_000))).toEqual(new Set());
 });
 
@@ -109,7 +124,7 @@ test('a marker is tracked until it is drawn, and again when its look changes', a
   fireEvent(within(marker()).getByTestId('map-pin'), 'layout');
   await passTime(300);
   expect(marker().props.tracksViewChanges).toBe(false);
-  await press('button', /^Lantern Leaf, /);
+  await tap('button', /^Lantern Leaf, /);
   expect(marker().props.tracksViewChanges).toBe(true);
   await passTime(300);
   expect(marker().props.tracksViewChanges).toBe(false);
@@ -117,41 +132,41 @@ test('a marker is tracked until it is drawn, and again when its look changes', a
 
 test('a question’s best pin is Ask’s first card, whatever the chips were', async () => {
   const { api } = await openMap({ now: TEN_PM });
-  await press('checkbox', 'Open now');
-  await press('checkbox', 'No shake');
+  await tap('checkbox', 'Open now');
+  await tap('checkbox', 'No shake');
   act(() => router.navigate({ pathname: '/map', params: { q: 'blue dream' } }));
   await passTime(10);
   const { lat, lng, radiusMi } = api.requests[0].request;
   const [first] = (await api.ask({ text: 'blue dream', lat, lng, radiusMi })).results;
   expect(pills()[0]).toBe(`${first.store.name}, $20 3.5g, cheapest, closed`);
-  await press('button', /^Dismiss/);
+  await tap('button', /^Dismiss/);
   expect(pills()).toEqual(['Northline Provisions, $15 3.5g, cheapest']);
 });
 
 test('coming back to the tab fetches prices that have grown old', async () => {
   const { api } = await openMap();
-  await press('tab', 'Ask');
+  await tap('tab', 'Ask');
   api.restock([NORTHLINE]);
   await passTime(10 * 60_000);
-  await press('tab', 'Map');
+  await tap('tab', 'Map');
   expect(pills()).toEqual(['Northline Provisions, $15 3.5g, cheapest']);
 });
 
 test('a question that can’t be read says so and can be dismissed', async () => {
   await openMap({ url: '/map?q=%3F%3F%3F' });
   expect(screen.getByText('Couldn’t read that question')).toBeOnTheScreen();
-  await press('button', /^Dismiss/);
+  await tap('button', /^Dismiss/);
   expect(pills()).toHaveLength(3);
 });
 
 test('the list has the same stores, by price or by distance', async () => {
   await openMap();
-  await press('checkbox', 'No shake');
-  await press('button', 'Show list');
+  await tap('checkbox', 'No shake');
+  await tap('button', 'Show list');
   const first = () => screen.getAllByTestId('store-row')[0];
   expect(screen.getAllByTestId('store-row')).toHaveLength(3);
   expect(first()).toHaveTextContent(/Northline Provisions.*checked 3 h ago.*\$15/);
-  await press('radio', 'By distance');
+  await tap('radio', 'By distance');
   expect(first()).toHaveTextContent(/Lantern Leaf/);
 });
 
@@ -166,7 +181,7 @@ test('pins stay while a filter loads, and lose their prices if it fails', async 
   const { api } = await openMap();
   let refuse;
   api.stores = () => new Promise((_, reject) => (refuse = reject));
-  await press('radio', 'Vape');
+  await tap('radio', 'Vape');
   expect(summary()).toHaveTextContent('Finding prices…');
   expect(pills()).toHaveLength(3);
   refuse(new ApiError('internal', 'down'));
@@ -182,7 +197,7 @@ test('offline, the saved pins show under the banner, and never under another chi
   await layOutMap();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(pills()).toHaveLength(3);
-  await press('radio', 'Vape');
+  await tap('radio', 'Vape');
   expect(pills()).toEqual([]);
   expect(screen.getByText('Nothing saved for this view')).toBeOnTheScreen();
 });
@@ -190,6 +205,6 @@ test('offline, the saved pins show under the banner, and never under another chi
 test('with no store in range, it offers a wider radius', async () => {
   await openMap({ api: new MemoryApiClient([MARKET[2]]), settings: { radiusMi: 5 } });
   expect(screen.getByText('No stores within 5 mi')).toBeOnTheScreen();
-  await press('button', 'Widen to 10 mi');
+  await tap('button', 'Widen to 10 mi');
   expect(pills()).toHaveLength(1);
 });

@@ -1,11 +1,12 @@
 import { ApiError } from '@eighth-mile/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { WidenButton } from '@/components/widen-button';
 import { space } from '@/constants/theme';
 import { useSettings } from '@/contexts/settings-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -15,41 +16,35 @@ import { widerRadius } from '@/lib/settings';
 interface NoticeProps {
   title: string;
   body: string;
-  action?: { label: string; onPress: () => void } | null;
+  children?: ReactNode;
 }
 
-function Notice({ title, body, action }: NoticeProps): ReactElement {
+function Notice({ title, body, children }: NoticeProps): ReactElement {
   return (
     <Card role="status" style={styles.notice}>
       <View>
         <Text variant="heading">{title}</Text>
         <Text tone="muted">{body}</Text>
       </View>
-      {action && <Button {...action} />}
+      {children}
     </Card>
   );
 }
 
 function NothingInRange({ stores: { ranked } }: { stores: MapStores }): ReactElement {
-  const { settings, updateSettings } = useSettings();
-  const [failed, setFailed] = useState(false);
-  const wider = widerRadius(settings.radiusMi);
-  const action = wider
-    ? {
-        label: `Widen to ${wider} mi`,
-        onPress: () => updateSettings({ radiusMi: wider }).catch(() => setFailed(true)),
-      }
-    : { label: 'Change location', onPress: () => router.push('/location') };
+  const { radiusMi } = useSettings().settings;
   const allClosed = ranked.some(({ store }) => store.cheapest);
   const advice = allClosed ? 'Turn off “Open now” to see the rest.' : 'Try a broader search.';
   const body = ranked.length > 0 ? advice : 'Coverage is thickest around metro Detroit.';
   const subject = ranked.length === 0 ? 'No stores' : allClosed ? 'No open matches' : 'No matches';
   return (
-    <Notice
-      title={`${subject} within ${settings.radiusMi} mi`}
-      body={failed ? 'Couldn’t save the radius. Try again.' : body}
-      action={action}
-    />
+    <Notice title={`${subject} within ${radiusMi} mi`} body={body}>
+      {widerRadius(radiusMi) ? (
+        <WidenButton />
+      ) : (
+        <Button label="Change location" onPress={() => router.push('/location')} />
+      )}
+    </Notice>
   );
 }
 
@@ -65,11 +60,9 @@ export function MapNotice({ stores }: { stores: MapStores }): ReactElement | nul
     return <Notice title="Couldn’t read that question" body="Dismiss it, or rephrase it in Ask." />;
   }
   return (
-    <Notice
-      title="Couldn’t load prices"
-      body="Try again in a moment."
-      action={{ label: 'Try again', onPress: () => query.refetch() }}
-    />
+    <Notice title="Couldn’t load prices" body="Try again in a moment.">
+      <Button label="Try again" onPress={() => query.refetch()} />
+    </Notice>
   );
 }
 

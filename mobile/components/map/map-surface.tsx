@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle } from 'react-native-maps';
 
-import { METRES_PER_MILE } from '@/lib/map/camera';
+import { METRES_PER_MILE, type Camera } from '@/lib/map/camera';
 import { cameraOf, regionOf } from '@/lib/map/region';
 
 import { DrawnMarker } from './drawn-marker';
@@ -44,9 +44,16 @@ export function MapSurface(props: SurfaceProps): ReactElement {
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(camera.current, view));
   const [ready, setReady] = useState(false);
+  const [targetAtStart] = useState(camera.target);
+  // A map may take its first region before it knows its size, so it is given it again when ready.
+  const move = useEffectEvent((target: Camera) =>
+    target === targetAtStart
+      ? map.current?.animateToRegion(initialRegion, 0)
+      : map.current?.animateToRegion(regionOf(target, view), MOVE_MS),
+  );
   useEffect(() => {
-    if (ready && camera.target) map.current?.animateToRegion(regionOf(camera.target, view), MOVE_MS);
-  }, [ready, camera.target, view]);
+    if (ready) move(camera.target);
+  }, [ready, camera.target]);
 
   const pinPressedAt = useRef(0);
   const pressPin = useCallback(

@@ -52,10 +52,11 @@ function useMovement({ map, view, camera, onGroundPress }: OnMap<SurfaceProps>):
   }, [map, view]);
 
   const { target } = camera;
+  const [targetAtStart] = useState(target);
   useEffect(() => {
     const animate = !matchMedia('(prefers-reduced-motion: reduce)').matches;
-    if (target) map.flyTo(target, target.zoom, { animate, duration: 0.35 });
-  }, [map, target]);
+    if (target !== targetAtStart) map.flyTo(target, target.zoom, { animate, duration: 0.35 });
+  }, [map, target, targetAtStart]);
 }
 
 function Layers(props: OnMap<SurfaceProps>): ReactElement {

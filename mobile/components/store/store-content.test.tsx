@@ -2,10 +2,11 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { BackHandler, Linking, Platform } from 'react-native';
 
-import { openMap, press } from '@/components/map/testing/map-screen';
+import { openMap } from '@/components/map/testing/map-screen';
 import { MARKET } from '@/testing/market';
 import { MemoryApiClient } from '@/testing/memory-api-client';
 import { passTime, renderApp } from '@/testing/render-app';
+import { tap } from '@/testing/shopper';
 
 const opened = jest.spyOn(Linking, 'openURL');
 beforeEach(() => opened.mockReset().mockResolvedValue(true));
@@ -15,13 +16,13 @@ const sheet = () => within(screen.getByTestId('store-sheet'));
 
 test('acceptance check 8: closed at 22:00 in Detroit; Call opens the dialer and Directions the maps app', async () => {
   await openMap({ now: Date.parse('2027-01-06T22:00-05:00') });
-  await press('button', /^Lantern Leaf, /);
+  await tap('button', /^Lantern Leaf, /);
   expect(sheet().getByText('Closed')).toBeOnTheScreen();
   expect(sheet().getByText('opens 9 AM tomorrow')).toBeOnTheScreen();
   expect(sheet().getByText('Today 9 AM – 9 PM')).toBeOnTheScreen();
 
-  await press('button', 'Call');
-  await press('button', 'Directions');
+  await tap('button', 'Call');
+  await tap('button', 'Directions');
   const directions = {
     ios: 'https://maps.apple.com/?daddr=42.3315,-83.078&dirflg=d',
     android: 'geo:42.3315,-83.078?q=42.3315,-83.078(Lantern%20Leaf)',
@@ -32,8 +33,8 @@ test('acceptance check 8: closed at 22:00 in Detroit; Call opens the dialer and 
 test('a store’s name and number stay text in those links', async () => {
   const api = new MemoryApiClient([{ ...LANTERN, name: 'A&B (8 Mile)#?', phone: '(313) 555-0101' }]);
   await renderApp({ url: '/store/s1', api });
-  await press('button', 'Call');
-  await press('button', 'Directions');
+  await tap('button', 'Call');
+  await tap('button', 'Directions');
   const [[call], [directions]] = opened.mock.calls;
   expect(call).toBe('tel:+13135550101');
   expect(directions).toMatch(Platform.OS === 'ios' ? /&dirflg=d$/ : /\(A%26B%20%288%20Mile%29%23%3F\)$/);
@@ -42,22 +43,22 @@ test('a store’s name and number stay text in those links', async () => {
 test('a phone with no dialer shows the number', async () => {
   opened.mockRejectedValue(new Error('No app'));
   await renderApp({ url: '/store/s1' });
-  await press('button', 'Call');
+  await tap('button', 'Call');
   expect(screen.getByText(/The number is \+13135550101/)).toBeOnTheScreen();
 });
 
 test('with no number or hours there is no Call, and the hours are unknown', async () => {
   await openMap();
-  await press('button', /^Quiet Acre, /);
+  await tap('button', /^Quiet Acre, /);
   expect(sheet().getByText('Hours unknown')).toBeOnTheScreen();
   expect(sheet().queryByRole('button', { name: 'Call' })).toBeNull();
-  await press('button', 'Menu');
+  await tap('button', 'Menu');
   expect(jest.mocked(openBrowserAsync).mock.lastCall[0]).toBe('https://menu.example/s3');
 });
 
 test('the sheet compares its match, lists the deals, and its cards open Item detail', async () => {
   const app = await openMap();
-  await press('button', /^Northline Provisions, /);
+  await tap('button', /^Northline Provisions, /);
   expect(sheet().getByText(/^\$6 more than the cheapest, \d\.\d mi farther$/)).toBeOnTheScreen();
   expect(sheet().getAllByTestId('deal-card')).toHaveLength(2);
   fireEvent.press(sheet().getByText('Night Ferry Smalls'));
@@ -67,7 +68,7 @@ test('the sheet compares its match, lists the deals, and its cards open Item det
 
 test('a happy hour leaves an open sheet when it ends', async () => {
   await openMap({ now: Date.parse('2027-01-06T10:59-05:00') });
-  await press('button', /^Northline Provisions, /);
+  await tap('button', /^Northline Provisions, /);
   expect(sheet().getAllByTestId('deal-card')).toHaveLength(2);
   await passTime(60_000);
   expect(sheet().getAllByTestId('deal-card')).toHaveLength(1);
@@ -76,8 +77,8 @@ test('a happy hour leaves an open sheet when it ends', async () => {
 test('a dot opens its sheet too, and Back closes it', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const app = await openMap();
-  await press('radio', 'Vape');
-  await press('button', 'Quiet Acre, no price');
+  await tap('radio', 'Vape');
+  await tap('button', 'Quiet Acre, no price');
   expect(sheet().getByText('No match on this store’s menu')).toBeOnTheScreen();
   act(() => expect(listen.mock.lastCall[1]()).toBe(true));
   expect(screen.queryByTestId('store-sheet')).toBeNull();

@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { passTime, renderApp } from '@/testing/render-app';
 
-export const VIEW = { width: 390, height: 520 };
+const VIEW = { width: 390, height: 520 };
 
 /** Gives the map its size, as a phone's layout would. */
 export async function layOutMap() {
@@ -20,12 +20,6 @@ export async function openMap({
   const app = await renderApp({ url: '/map', ...launch });
   await layOutMap();
   return app;
-}
-
-export async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await passTime(10);
-  await passTime(10);
 }
 
 /** What each pill says, cheapest first. */
