@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { AxeBuilder } from '@axe-core/playwright';
 import { formatShortMoney, lookUpZip, type StoresReply } from '@eighth-mile/core';
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { item, jan, openShop, store } from '../catalog/testing/shop';
 import {
   onPhone,
@@ -13,6 +12,7 @@ import {
   SMALL_PHONE,
   type TestServer,
 } from './testing/harness';
+import { assertAccessible, assertNoOverlap, atRest } from './testing/map-checks';
 
 const NOW = jan(6, '22:00');
 const MARKUP = '<img src=x onerror="document.title=1">';
@@ -71,38 +71,6 @@ function onMap(
     await steps(page);
   };
   return onPhone(server, visit, { now: NOW, viewport, timezoneId: 'Asia/Tokyo' });
-}
-
-/** Its box, once it has stopped moving. */
-async function atRest(target: Locator) {
-  for (let last = ''; ;) {
-    const box = await target.boundingBox();
-    if (box && JSON.stringify(box) === last) return box;
-    last = JSON.stringify(box);
-    await target.page().waitForTimeout(400);
-  }
-}
-
-async function assertNoOverlap(page: Page) {
-  const boxes = await page
-    .getByTestId('map-pin')
-    .evaluateAll((pins) => pins.map((pin) => pin.getBoundingClientRect().toJSON()));
-  const overlapping = boxes.filter((a, index) =>
-    boxes
-      .slice(index + 1)
-      .some((b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom),
-  );
-  assert.deepEqual(overlapping, []);
-}
-
-async function assertAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  assert.deepEqual(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    [],
-  );
 }
 
 for (const radiusMi of [5, 10, 50]) {
