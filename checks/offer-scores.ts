@@ -1,9 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { coveredBy, dayOfDate, instantOf, readOffer, summarizeTerms, type Schedule } from '@eighth-mile/core';
+import {
+  coveredBy,
+  dayOfDate,
+  exactPriceUnder,
+  instantOf,
+  readOffer,
+  summarizeTerms,
+  type Schedule,
+} from '@eighth-mile/core';
 import { candidate } from '../core/src/offers/testing/candidate';
-import { OFFER_LABELS, type OfferLabel } from './offer-labels';
+import type { OfferLabel } from './offer-label';
+import { OFFER_LABELS } from './offer-labels';
 import type { Score } from './score';
 
 /** Noon on the day that the lines were collected. */
@@ -30,7 +39,9 @@ function scheduleOf({ weekdays, hours, dates }: OfferLabel): Schedule {
 function judge(line: string, text: string, label: OfferLabel): Verdict {
   const offer = readOffer({ text }, SEEN_AT);
   const listings = [...label.covers, ...label.spares];
-  const menu = listings.map((listing) => ({ ...candidate(listing), listing }));
+  // Where a label gives no price, the listing costs a believable half more than under the deal.
+  const usualCents = (offer.terms && Math.max(0, exactPriceUnder(offer.terms, 0)) * 1.5) || 2000;
+  const menu = listings.map((listing) => ({ ...candidate(listing, usualCents), listing }));
   const covered = offer.terms ? coveredBy(offer, menu).map(({ listing }) => listing) : [];
   const terms = offer.terms && summarizeTerms(offer.terms, null);
   const errors = [

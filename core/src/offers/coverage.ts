@@ -1,16 +1,18 @@
 import type { ItemFacts, Trait } from '../items';
 import { brandsOf, type Brands } from './brands';
-import { GOODS, hasQualities } from './goods';
+import { hasQualities } from './goods';
 import type { Offer, OfferCandidate } from './offer';
 import type { Scope } from './scope';
 import { completedTargets, EVERYTHING, isNamed, listedTargets, type Name, type Target } from './targets';
-import { isSingleItem } from './terms';
+import { exactPriceUnder, isSingleItem, type Terms } from './terms';
 
 type Menu = readonly OfferCandidate[];
 type Test = (listing: OfferCandidate) => boolean;
 
 /** What makes one item of a brand and size dearer than another. */
 const DEARER_TRAITS: readonly Trait[] = ['infused', 'resin', 'rosin', 'disposable'];
+
+const LEAST_SHARE_OF_PRICE = 0.3;
 
 const hasWords = ({ words }: OfferCandidate, wanted: readonly string[]): boolean =>
   wanted.every((word) => words.includes(word));
@@ -25,7 +27,7 @@ function bearsName(listing: OfferCandidate, { words, before, after }: Name, { go
   if (words.length > 1) return hasPhrase(listing, words);
   const leads =
     listing.words[0] === words[0] &&
-    (listing.facts.brand === null || (goods.length > 0 && !GOODS.has(before ?? '')));
+    (listing.facts.brand === null || (goods.length > 0 && before === undefined));
   return leads || hasPhrase(listing, [before, ...words]) || hasPhrase(listing, [...words, after]);
 }
 
@@ -73,6 +75,12 @@ function cheapestSort(listings: OfferCandidate[]): OfferCandidate[] {
   );
 }
 
+/** A sum of money that takes nearly all of a price was meant for something cheaper. */
+function isBelievable(terms: Terms | null, { regularCents }: OfferCandidate): boolean {
+  if (terms === null || terms.kind === 'percentOff' || terms.kind === 'buyAndGet') return true;
+  return exactPriceUnder(terms, regularCents) >= regularCents * LEAST_SHARE_OF_PRICE;
+}
+
 function targetsOf({ type, terms }: Offer, scope: Scope, brands: Brands): Target[] {
   const targets = completedTargets(scope.included, brands);
   if (targets.length > 0) return targets;
@@ -109,6 +117,7 @@ export function coveredBy<Candidate extends OfferCandidate>(
   const qualifies: Test = (listing) =>
     (scope.tierCents === null || scope.tierCents === listing.regularCents) &&
     !(skipsMarkdowns && listing.priceCents < listing.regularCents) &&
+    isBelievable(terms, listing) &&
     isUnderTitle(listing) &&
     !exclusions.some((excludes) => excludes(listing));
 

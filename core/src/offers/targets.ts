@@ -6,7 +6,7 @@ import { BY_THE_OUNCE, FILLER, isSize, OR, STOP } from './scope';
 /** Words in a row that are no brand, goods or size: a product line, a strain, or a brand that the menu lacks. */
 export interface Name {
   words: string[];
-  /** The tokens on either side. */
+  /** The words for goods on either side, if any. */
   before: string | undefined;
   after: string | undefined;
 }
@@ -28,6 +28,8 @@ const nounsOf = (target?: Target): Goods[] => target?.goods.filter(({ category }
 const qualifiersOf = (target?: Target): Goods[] => target?.goods.filter(({ category }) => !category) ?? [];
 const isExtract = (target?: Target): boolean =>
   qualifiersOf(target).some(({ trait }) => EXTRACTS.includes(trait));
+
+const goodsWord = (token = ''): string | undefined => (GOODS.has(token) ? token : undefined);
 
 /** A pack's stated weight may be each piece's or the whole pack's. */
 function withCount(target: Target, count: string): Target {
@@ -56,10 +58,10 @@ function targetAt(tokens: readonly string[], start: number, brands: Brands): [Ta
     else if (token === BY_THE_OUNCE) target.byTheOunce = true;
     else if (/\dpk$/.test(token)) count = token.slice(0, -2);
     else if (token !== STOP && !FILLER.has(token)) {
-      name = open ?? { words: [], before: tokens[at - 1], after: undefined };
+      name = open ?? { words: [], before: goodsWord(tokens[at - 1]), after: undefined };
       if (!open) target.names.push(name);
       name.words.push(token);
-      name.after = tokens[next];
+      name.after = goodsWord(tokens[next]);
     }
     at = next;
   }
@@ -118,7 +120,7 @@ function withImpliedCategory(target: Target): Target {
  */
 export function completedTargets(tokens: readonly string[], brands: Brands): Target[] {
   const listed = listedTargets(tokens, brands).map((target) => withShortBrand(target, brands));
-  return listed.map((target, at) => {
+  const completed = listed.map((target, at) => {
     const [earlier, later] = [listed.slice(0, at).reverse(), listed.slice(at + 1)];
     const { sizes, byTheOunce } =
       [target, ...later, ...earlier].find((other) => other.sizes.length > 0) ?? target;
@@ -131,4 +133,7 @@ export function completedTargets(tokens: readonly string[], brands: Brands): Tar
       byTheOunce,
     });
   });
+  // In "Acme Grape & Cherry" at a store with no Acme, Cherry is not some other maker's.
+  const listsNames = listed.filter(isNamed).length > 1;
+  return listsNames ? completed.filter((target) => target.brands.length > 0) : completed;
 }
