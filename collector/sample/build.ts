@@ -15,7 +15,7 @@ import { reconcileProducts } from '../../catalog/identity';
 import { markAsSample } from '../../catalog/sample-mark';
 import { listStores, saveStores } from '../../catalog/stores';
 import { assortmentOf } from './assortment';
-import { seedOf } from './chance';
+import { drawFor, seedOf } from './chance';
 import { menuOn } from './menu';
 import { pastPrices } from './prices';
 import { sampleStores, type SampleStore } from './stores';
@@ -37,7 +37,7 @@ const RECENT_ARRIVAL_SHARE = 0.3;
 function unreadDays({ seed }: SampleStore, firstDay: Day, lastDay: Day): Set<Day> {
   const days = new Set<Day>();
   for (let day = firstDay; day <= lastDay; day++) {
-    if (seededRandom(seed + Math.floor(day / 3)).chance(0.025)) days.add(day);
+    if (drawFor(seed + Math.floor(day / 3)) < 0.025) days.add(day);
   }
   return days;
 }

@@ -11,3 +11,11 @@ export function shuffled<Item>(items: readonly Item[], random: Random): Item[] {
     .sort((a, b) => a.place - b.place)
     .map(({ item }) => item);
 }
+
+const drawn = seededRandom(0);
+const DRAWS = Float64Array.from({ length: 65_521 }, () => drawn.next());
+
+/** A number from 0 up to 1 that depends on `key` alone. A year of prices takes millions, so they come from a table. */
+export function drawFor(key: number): number {
+  return DRAWS[Math.abs(key) % DRAWS.length] ?? 0;
+}

@@ -1,5 +1,6 @@
-import { seededRandom, type Cents, type Day, type PriceRun } from '@eighth-mile/core';
+import type { Cents, Day, PriceRun } from '@eighth-mile/core';
 import type { Stocked } from './assortment';
+import { drawFor } from './chance';
 
 export interface MenuPrice {
   priceCents: Cents;
@@ -36,12 +37,11 @@ export function priceOn(stocked: Stocked, day: Day): MenuPrice {
   if (habit < NEVER_MOVES) return { priceCents: shelfPrice(baseCents), originalPriceCents: null };
 
   const stretch = stretchOf(stocked, day);
-  const season = seededRandom(priceSeed - Math.floor(stretch / SEASON_STRETCHES));
-  const regular = shelfPrice(baseCents * (0.9 + season.next() * 0.25));
-  const random = seededRandom(priceSeed + stretch);
-  return random.chance(ON_SALE)
-    ? markedDown(regular, random.pick(MARKDOWNS))
-    : { priceCents: regular, originalPriceCents: null };
+  const season = Math.floor(stretch / SEASON_STRETCHES);
+  const regular = shelfPrice(baseCents * (0.9 + drawFor(priceSeed - season) * 0.25));
+  // Past the end of the list, there is no markdown.
+  const percent = MARKDOWNS[Math.floor((drawFor(priceSeed + stretch) / ON_SALE) * MARKDOWNS.length)];
+  return percent ? markedDown(regular, percent) : { priceCents: regular, originalPriceCents: null };
 }
 
 /** The menu's prices from `firstDay` to `lastDay`, but for the days on which the menu went unread. */
