@@ -8,6 +8,7 @@ import type {
   StockedListing,
   StoreStock,
 } from '@eighth-mile/core';
+import { LRUCache } from 'lru-cache';
 import type { Catalog } from './database';
 import { decodeHistory } from './history-column';
 import { getStore, publicStore } from './stores';
@@ -31,6 +32,12 @@ const SELECT_LISTINGS = `
   SELECT id, item_id, product_id, facts, words, price_cents, original_price_cents, url, checked_at, active, offers, history
   FROM checked_listings`;
 const NO_OFFERS: readonly MenuOffer[] = [];
+
+/** Stores sell many of the same things, so equal facts, words and offers are parsed and held once. */
+const parsed = new LRUCache<string, object>({
+  max: 30_000,
+  memoMethod: (json) => JSON.parse(json) as object,
+});
 
 /** Keeps its history packed: a server holds every listing, and few are ever asked for their history. */
 class StoredListing implements StockedListing {
@@ -65,14 +72,14 @@ class StoredListing implements StockedListing {
     this.id = `${storeId}-${id}`;
     this.sourceId = itemId;
     this.productId = `p${productId}`;
-    this.facts = JSON.parse(facts) as ItemFacts;
-    this.words = JSON.parse(words) as string[];
+    this.facts = parsed.memo(facts) as ItemFacts;
+    this.words = parsed.memo(words) as string[];
     this.priceCents = price;
     this.originalPriceCents = originalPrice;
     this.url = url;
     this.checkedAt = checkedAt;
     this.active = active === 1;
-    this.offers = offers === null ? NO_OFFERS : (JSON.parse(offers) as MenuOffer[]);
+    this.offers = offers === null ? NO_OFFERS : (parsed.memo(offers) as MenuOffer[]);
     this.packedHistory = history;
   }
 

@@ -1,5 +1,6 @@
 import {
   compareEntries,
+  matches,
   presentCard,
   presentEntry,
   remember,
@@ -20,7 +21,7 @@ import type { Catalog } from '../database';
 import { loadListing, loadSellers, loadStock } from '../stock';
 import { visibleRevisions } from '../stores';
 import { mergeFeeds, type FeedReader } from './merge-feeds';
-import { demandsOf } from './postings';
+import { Keys, LAST, roughRank } from './postings';
 import { StoreIndex } from './store-index';
 import { Vocabulary } from './vocabulary';
 
@@ -37,6 +38,8 @@ export class MarketIndex implements MarketView {
   private readonly db: Catalog;
   private readonly dataVersion: Statement<[], number>;
   private readonly stores = new Map<string, StoreIndex>();
+  private readonly partsByShelf = new Map<Shelf, StoreIndex>();
+  private readonly keys = new Keys();
   private readonly vocabulary = new Vocabulary();
   private valid = { dataVersion: -1, from: 0, until: 0 };
 
@@ -64,7 +67,7 @@ export class MarketIndex implements MarketView {
       const unchanged = part?.stock.revision === revision;
       if (unchanged && part.shelf.validFrom <= now && now < part.shelf.validUntil) continue;
       if (most-- === 0) return false;
-      this.replace(id, new StoreIndex(unchanged ? part.stock : loadStock(this.db, id), now));
+      this.replace(id, new StoreIndex(unchanged ? part.stock : loadStock(this.db, id), now, this.keys));
     }
 
     this.shelves = [...this.stores.values()].map(({ shelf }) => shelf);
@@ -79,10 +82,16 @@ export class MarketIndex implements MarketView {
 
   private replace(id: string, part: StoreIndex | null): void {
     this.valid.dataVersion = -1;
-    this.vocabulary.count(part?.words() ?? [], 1);
-    this.vocabulary.count(this.stores.get(id)?.words() ?? [], -1);
-    if (part) this.stores.set(id, part);
-    else this.stores.delete(id);
+    const old = this.stores.get(id);
+    if (part) {
+      this.vocabulary.count(part.words(), 1);
+      this.stores.set(id, part);
+      this.partsByShelf.set(part.shelf, part);
+    } else this.stores.delete(id);
+    if (old) {
+      this.vocabulary.count(old.words(), -1);
+      this.partsByShelf.delete(old.shelf);
+    }
   }
 
   private currentLexicon(): Lexicon {
@@ -93,9 +102,9 @@ export class MarketIndex implements MarketView {
     };
   }
 
-  private partOf({ store }: Shelf): StoreIndex {
-    const part = this.stores.get(store.id);
-    if (!part) throw new Error(`The store ${store.id} is not in the index`);
+  private partOf(shelf: Shelf): StoreIndex {
+    const part = this.partsByShelf.get(shelf);
+    if (!part) throw new Error(`The shelf of ${shelf.store.id} is not in the index`);
     return part;
   }
 
@@ -104,36 +113,46 @@ export class MarketIndex implements MarketView {
   }
 
   top(near: readonly NearShelf[], filter: Filter, order: Order, count: number, perStore: number): Found[] {
-    const demands = demandsOf(filter);
+    const search = this.keys.searchFor(filter);
     const best: Found[] = [];
-    let distanceMi = 0;
-    const loses = (entry: Entry, rival: Found): boolean =>
-      compareEntries(order, entry, rival.entry, distanceMi - rival.distanceMi) > 0;
-    // A store is left as soon as it cannot beat the best so far.
-    const tooLate = (entry: Entry): boolean => {
-      const last = best[count - 1];
-      return last !== undefined && loses(entry, last);
-    };
-    for (const store of near) {
-      ({ distanceMi } = store);
-      const postings = this.partOf(store.shelf).postings(order, filter.dealNeed);
-      for (let taken = 0, number = -1; taken < perStore; taken++) {
-        number = postings.firstMatch(filter, demands, number + 1, tooLate);
+    let worstRank = LAST;
+    for (const { shelf, distanceMi } of near) {
+      const postings = this.partOf(shelf).postings(order, filter.dealNeed);
+      postings.begin(search);
+      // A store is left as soon as it cannot beat the best so far.
+      for (let taken = 0, number = -1; taken < perStore;) {
+        number = postings.next(search, number + 1, worstRank);
         const entry = number < 0 ? undefined : postings.entries[number];
         if (!entry) break;
-        best.splice(best.findLastIndex((rival) => loses(entry, rival)) + 1, 0, { entry, distanceMi });
+        const beats = (rival: Found): boolean =>
+          compareEntries(order, entry, rival.entry, distanceMi - rival.distanceMi) < 0;
+        const place = best.findLastIndex((rival) => !beats(rival)) + 1;
+        if (place === count) break;
+        if (!matches(entry, filter)) continue;
+        best.splice(place, 0, { entry, distanceMi });
         if (best.length > count) best.pop();
+        const last = best[count - 1];
+        if (last) worstRank = roughRank(order, last.entry);
+        taken++;
       }
     }
     return best;
   }
 
   cheapest(shelves: readonly Shelf[], filter: Filter): (Entry | null)[] {
-    const demands = demandsOf(filter);
+    const search = this.keys.searchFor(filter);
     return shelves.map((shelf) => {
       const postings = this.partOf(shelf).postings('price', filter.dealNeed);
-      const number = postings.firstMatch(filter, demands);
-      return number < 0 ? null : (postings.entries[number] ?? null);
+      postings.begin(search);
+      for (
+        let number = postings.next(search, 0, LAST);
+        number >= 0;
+        number = postings.next(search, number + 1, LAST)
+      ) {
+        const entry = postings.entries[number];
+        if (entry && matches(entry, filter)) return entry;
+      }
+      return null;
     });
   }
 

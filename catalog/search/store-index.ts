@@ -1,6 +1,5 @@
 import {
   cardRank,
-  compareEntries,
   compareIds,
   dealCards,
   shelve,
@@ -13,7 +12,7 @@ import {
   type Shelf,
   type StoreStock,
 } from '@eighth-mile/core';
-import { Postings } from './postings';
+import { Postings, type Keys } from './postings';
 
 export interface RankedCards {
   cards: Card[];
@@ -25,22 +24,24 @@ export interface RankedCards {
 export class StoreIndex {
   readonly stock: StoreStock;
   readonly shelf: Shelf;
+  private readonly keys: Keys;
   private readonly byPrice: Postings;
-  private readonly otherOrders = new Map<string, Postings>();
+  private readonly otherOrders = new Map<Order, Map<DealNeed | null, Postings>>();
   private readonly feeds = {
     price: new Map<Feed['category'], RankedCards>(),
     discount: new Map<Feed['category'], RankedCards>(),
   };
 
-  constructor(stock: StoreStock, now: Instant) {
+  constructor(stock: StoreStock, now: Instant, keys: Keys) {
     this.stock = stock;
+    this.keys = keys;
     this.shelf = shelve(stock, now);
     this.byPrice = this.sorted('price', null);
   }
 
   private sorted(order: Order, need: DealNeed | null): Postings {
     const entries = this.shelf.entries.flatMap((entry) => (entry.rankable && withDeal(entry, need)) || []);
-    return new Postings(entries.sort((a, b) => compareEntries(order, a, b)));
+    return new Postings(entries, order, this.keys);
   }
 
   words(): Set<string> {
@@ -51,9 +52,10 @@ export class StoreIndex {
 
   postings(order: Order, need: DealNeed | null): Postings {
     if (order === 'price' && need === null) return this.byPrice;
-    const key = `${order} ${need}`;
-    let postings = this.otherOrders.get(key);
-    if (!postings) this.otherOrders.set(key, (postings = this.sorted(order, need)));
+    let byNeed = this.otherOrders.get(order);
+    if (!byNeed) this.otherOrders.set(order, (byNeed = new Map()));
+    let postings = byNeed.get(need);
+    if (!postings) byNeed.set(need, (postings = this.sorted(order, need)));
     return postings;
   }
 

@@ -1,35 +1,77 @@
 import { remember, type AskReply, type DealParts, type Match, type StorePart } from '@eighth-mile/core';
 
 // Writing JSON costs more than finding the answer, so each part that the index keeps is written once.
-// Each function gives a reply's members without the braces, and must agree with JSON.stringify of core's reply.
+// Each reply here must agree with JSON.stringify of core's.
 
-const whole = remember<object, string>(JSON.stringify);
-const unclosed = remember((part: object) => JSON.stringify(part).slice(0, -1));
-const orNull = (part: object | null): string => (part ? whole(part) : 'null');
+/** A JSON object in pieces, without its closing brace. Only ASCII may be left as a string. */
+export type OpenJson = (Buffer | string)[];
 
-function match({ listing, product, store, distanceMi, lowestEver, deal }: Match): string {
-  const item = `"listing":${whole(listing)},"product":${whole(product)},"store":${whole(store)}`;
-  return `{${item},"distanceMi":${distanceMi},"lowestEver":${lowestEver},"deal":${orNull(deal)}}`;
+const whole = remember((part: object) => Buffer.from(JSON.stringify(part)));
+const unclosed = (part: object): Buffer => Buffer.from(JSON.stringify(part).slice(0, -1));
+const upToDistance = remember((part: object) =>
+  Buffer.from(`${JSON.stringify(part).slice(0, -1)},"distanceMi":`),
+);
+
+function matchJson({ listing, product, store, distanceMi, lowestEver, deal }: Match): OpenJson {
+  const rest = `,"distanceMi":${distanceMi},"lowestEver":${lowestEver},"deal":`;
+  return [
+    '{"listing":',
+    whole(listing),
+    ',"product":',
+    whole(product),
+    ',"store":',
+    whole(store),
+    rest,
+    deal ? whole(deal) : 'null',
+    '}',
+  ];
 }
 
-export function askMembers({ parsed, results, nextStore }: AskReply): string {
-  const next = nextStore ? match(nextStore) : 'null';
-  return `"parsed":${JSON.stringify(parsed)},"results":[${results.map(match).join()}],"nextStore":${next}`;
+export function askJson({ parsed, results, nextStore }: AskReply): OpenJson {
+  const json: OpenJson = [unclosed({ parsed }), ',"results":['];
+  results.forEach((match, at) => json.push(at > 0 ? ',' : '', ...matchJson(match)));
+  json.push('],"nextStore":', ...(nextStore ? matchJson(nextStore) : ['null']));
+  return json;
 }
 
-export function dealsMembers({ deals, nextCursor }: DealParts): string {
-  const cards = deals.map(({ deal, distanceMi }) => `${unclosed(deal)},"distanceMi":${distanceMi}}`);
-  return `"deals":[${cards.join()}],"nextCursor":${JSON.stringify(nextCursor)}`;
-}
-
-export function storesMembers(parts: readonly StorePart[]): string {
-  const stores = parts.map(
-    ({ store, distanceMi, cheapest }) =>
-      `${unclosed(store)},"distanceMi":${distanceMi},"cheapest":${orNull(cheapest)}}`,
+export function dealsJson({ deals, nextCursor }: DealParts): OpenJson {
+  const json: OpenJson = ['{"deals":['];
+  deals.forEach(({ deal, distanceMi }, at) =>
+    json.push(upToDistance(deal), `${distanceMi}${at + 1 < deals.length ? '},' : '}'}`),
   );
-  return `"stores":[${stores.join()}]`;
+  json.push(`],"nextCursor":${JSON.stringify(nextCursor)}`);
+  return json;
 }
 
-export function members(reply: object): string {
-  return JSON.stringify(reply).slice(1, -1);
+export function storesJson(parts: readonly StorePart[]): OpenJson {
+  const json: OpenJson = ['{"stores":['];
+  parts.forEach(({ store, distanceMi, cheapest }, at) =>
+    json.push(
+      upToDistance(store),
+      String(distanceMi),
+      ',"cheapest":',
+      cheapest ? whole(cheapest) : 'null',
+      at + 1 < parts.length ? '},' : '}',
+    ),
+  );
+  json.push(']');
+  return json;
+}
+
+export function plainJson(reply: object): OpenJson {
+  return [unclosed(reply)];
+}
+
+export function closeJson(json: OpenJson, sample: boolean): Buffer {
+  json.push(sample ? ',"sample":true}' : '}');
+  const bytes = Buffer.allocUnsafe(json.reduce((length, piece) => length + piece.length, 0));
+  let end = 0;
+  for (const piece of json) {
+    // For a few characters, a loop beats the call into Node that Buffer.write makes.
+    if (typeof piece === 'string')
+      for (let at = 0; at < piece.length; at++) bytes[end + at] = piece.charCodeAt(at);
+    else bytes.set(piece, end);
+    end += piece.length;
+  }
+  return bytes;
 }

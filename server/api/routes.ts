@@ -2,7 +2,7 @@ import { toIso, type HealthReply, type Instant } from '@eighth-mile/core';
 import { Router, type Request, type RequestHandler } from 'express';
 import { lastCollectedAt } from '../../catalog/store-reads';
 import type { ServedMarket } from '../served-market';
-import { askMembers, dealsMembers, members, storesMembers } from './reply-json';
+import { askJson, closeJson, dealsJson, plainJson, storesJson, type OpenJson } from './reply-json';
 import {
   readAskRequest,
   readDealsRequest,
@@ -12,49 +12,45 @@ import {
   readStoresRequest,
 } from './requests';
 
-type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => string;
+type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => OpenJson;
 
 export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
   const reply =
     (answer: Answer): RequestHandler<{ id: string }> =>
     (request, response) => {
       const market = currentMarket();
-      response
-        .type('json')
-        .send(`{${answer(market, request, clock())}${market.sample ? ',"sample":true' : ''}}`);
+      response.type('json').send(closeJson(answer(market, request, clock()), market.sample));
     };
 
   return Router()
     .post(
       '/ask',
-      reply(({ answers }, { body }, now) => askMembers(answers.ask(readAskRequest(body), now))),
+      reply(({ answers }, { body }, now) => askJson(answers.ask(readAskRequest(body), now))),
     )
     .get(
       '/deals',
-      reply(({ answers }, { query }, now) => dealsMembers(answers.dealParts(readDealsRequest(query), now))),
+      reply(({ answers }, { query }, now) => dealsJson(answers.dealParts(readDealsRequest(query), now))),
     )
     .get(
       '/stores',
-      reply(({ answers }, { query }, now) =>
-        storesMembers(answers.storeParts(readStoresRequest(query), now)),
-      ),
+      reply(({ answers }, { query }, now) => storesJson(answers.storeParts(readStoresRequest(query), now))),
     )
     .get(
       '/stores/:id',
       reply(({ answers }, { params, query }, now) =>
-        members(answers.store({ id: params.id, ...readPageRequest(query) }, now)),
+        plainJson(answers.store({ id: params.id, ...readPageRequest(query) }, now)),
       ),
     )
     .get(
       '/listings/:id',
       reply(({ answers }, { params, query }, now) =>
-        members(answers.listing(readListingRequest(params.id, query), now)),
+        plainJson(answers.listing(readListingRequest(params.id, query), now)),
       ),
     )
     .get(
       '/listings/:id/history',
       reply(({ answers }, { params, query }, now) =>
-        members(answers.history({ id: params.id, ...readHistoryRange(query) }, now)),
+        plainJson(answers.history({ id: params.id, ...readHistoryRange(query) }, now)),
       ),
     )
     .get('/health', (_request, response) => {

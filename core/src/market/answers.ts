@@ -28,6 +28,7 @@ import { dealIdOf, sameDeal, type NearCard } from './cards';
 import { filterOf, type Filter } from './filter';
 import type { Feed, MarketView } from './market-view';
 import { pageOf } from './paging';
+import { presentEntry } from './present';
 import { isRunningNow } from './pricing';
 import { compareFound, compareIds, ORDER_OF_INTENT, type Found, type NearShelf } from './ranking';
 import { shelve, showing, type Entry, type Shelf } from './shelf';
@@ -203,7 +204,7 @@ export class Answers {
       ...market.presentEntry(entry),
       store: entry.shelf.store,
       elsewhere: area ? elsewhere(market, entry, area).map((found) => toMatch(market, found)) : [],
-      sameDeal: others.slice(0, SAME_DEAL_SHOWN).map((other) => market.presentEntry(other)),
+      sameDeal: others.slice(0, SAME_DEAL_SHOWN).map(presentEntry),
       sameDealCount: others.length,
     };
   }
