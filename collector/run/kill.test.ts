@@ -36,6 +36,7 @@ test('a kill at any moment leaves each menu whole or untouched, and the next run
   const random = seededRandom(6);
   let killedMidway = 0;
   let starting = startCollector();
+  t.after(async () => (await starting).kill());
 
   for (let day = 2; day < 2 + KILLS; day++) {
     const now = jan(day);
