@@ -1,6 +1,4 @@
 import {
-  compareEntries,
-  matches,
   presentCard,
   presentEntry,
   remember,
@@ -20,8 +18,9 @@ import type { Statement } from 'better-sqlite3';
 import type { Catalog } from '../database';
 import { loadListing, loadSellers, loadStock } from '../stock';
 import { visibleRevisions } from '../stores';
+import { MarketSearch } from './market-search';
 import { mergeFeeds, type FeedReader } from './merge-feeds';
-import { Keys, LAST, roughRank } from './postings';
+import { Keys } from './postings';
 import { StoreIndex } from './store-index';
 import { Vocabulary } from './vocabulary';
 
@@ -38,9 +37,9 @@ export class MarketIndex implements MarketView {
   private readonly db: Catalog;
   private readonly dataVersion: Statement<[], number>;
   private readonly stores = new Map<string, StoreIndex>();
-  private readonly partsByShelf = new Map<Shelf, StoreIndex>();
   private readonly keys = new Keys();
   private readonly vocabulary = new Vocabulary();
+  private search = new MarketSearch([], this.keys);
   private valid = { dataVersion: -1, from: 0, until: 0 };
 
   constructor(db: Catalog) {
@@ -70,7 +69,9 @@ export class MarketIndex implements MarketView {
       this.replace(id, new StoreIndex(unchanged ? part.stock : loadStock(this.db, id), now, this.keys));
     }
 
-    this.shelves = [...this.stores.values()].map(({ shelf }) => shelf);
+    const parts = [...this.stores.values()];
+    this.shelves = parts.map(({ shelf }) => shelf);
+    this.search = new MarketSearch(parts, this.keys);
     this.lexicon = this.currentLexicon();
     this.valid = {
       dataVersion,
@@ -82,16 +83,10 @@ export class MarketIndex implements MarketView {
 
   private replace(id: string, part: StoreIndex | null): void {
     this.valid.dataVersion = -1;
-    const old = this.stores.get(id);
-    if (part) {
-      this.vocabulary.count(part.words(), 1);
-      this.stores.set(id, part);
-      this.partsByShelf.set(part.shelf, part);
-    } else this.stores.delete(id);
-    if (old) {
-      this.vocabulary.count(old.words(), -1);
-      this.partsByShelf.delete(old.shelf);
-    }
+    this.vocabulary.count(part?.words() ?? [], 1);
+    this.vocabulary.count(this.stores.get(id)?.words() ?? [], -1);
+    if (part) this.stores.set(id, part);
+    else this.stores.delete(id);
   }
 
   private currentLexicon(): Lexicon {
@@ -102,64 +97,22 @@ export class MarketIndex implements MarketView {
     };
   }
 
-  private partOf(shelf: Shelf): StoreIndex {
-    const part = this.partsByShelf.get(shelf);
-    if (!part) throw new Error(`The shelf of ${shelf.store.id} is not in the index`);
-    return part;
-  }
-
   shelfOf(storeId: string): Shelf | undefined {
     return this.stores.get(storeId)?.shelf;
   }
 
   top(near: readonly NearShelf[], filter: Filter, order: Order, count: number, perStore: number): Found[] {
-    const search = this.keys.searchFor(filter);
-    const best: Found[] = [];
-    let worstRank = LAST;
-    for (const { shelf, distanceMi } of near) {
-      const postings = this.partOf(shelf).postings(order, filter.dealNeed);
-      postings.begin(search);
-      // A store is left as soon as it cannot beat the best so far.
-      for (let taken = 0, number = -1; taken < perStore;) {
-        number = postings.next(search, number + 1, worstRank);
-        const entry = number < 0 ? undefined : postings.entries[number];
-        if (!entry) break;
-        const beats = (rival: Found): boolean =>
-          compareEntries(order, entry, rival.entry, distanceMi - rival.distanceMi) < 0;
-        const place = best.findLastIndex((rival) => !beats(rival)) + 1;
-        if (place === count) break;
-        if (!matches(entry, filter)) continue;
-        best.splice(place, 0, { entry, distanceMi });
-        if (best.length > count) best.pop();
-        const last = best[count - 1];
-        if (last) worstRank = roughRank(order, last.entry);
-        taken++;
-      }
-    }
-    return best;
+    return this.search.top(near, filter, order, count, perStore);
   }
 
-  cheapest(shelves: readonly Shelf[], filter: Filter): (Entry | null)[] {
-    const search = this.keys.searchFor(filter);
-    return shelves.map((shelf) => {
-      const postings = this.partOf(shelf).postings('price', filter.dealNeed);
-      postings.begin(search);
-      for (
-        let number = postings.next(search, 0, LAST);
-        number >= 0;
-        number = postings.next(search, number + 1, LAST)
-      ) {
-        const entry = postings.entries[number];
-        if (entry && matches(entry, filter)) return entry;
-      }
-      return null;
-    });
+  cheapest(near: readonly NearShelf[], filter: Filter): (Entry | null)[] {
+    return this.search.cheapest(near, filter);
   }
 
   cards(near: readonly NearShelf[], wanted: Feed, offset: number, count: number): NearCard[] {
     const readers: FeedReader[] = [];
-    for (const { shelf, distanceMi } of near) {
-      const feed = this.partOf(shelf).feed(wanted);
+    for (const { place, distanceMi } of near) {
+      const feed = this.search.partAt(place).feed(wanted);
       const rank = feed.ranks[0];
       if (rank !== undefined) readers.push({ feed, distanceMi, place: 0, rank });
     }

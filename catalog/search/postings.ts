@@ -10,8 +10,8 @@ const traitKey = (trait: string): string => `#${trait}`;
 /** A whole number that never falls along an order, so that most entries are turned down without being looked at. */
 export function roughRank(order: Order, { priceCents, shown }: Entry): number {
   if (order === 'discount') return -Math.round(10 * (shown?.discountPct ?? -1));
-  if (order === 'price') return Math.min(priceCents, LAST);
-  return startOfSaving(shown) > 0 ? LAST : Math.min(shown?.priceCents ?? LAST, LAST);
+  if (order === 'price') return Math.min(priceCents, LAST - 1);
+  return Math.min(startOfSaving(shown) > 0 ? LAST : (shown?.priceCents ?? LAST), LAST - 1);
 }
 
 /** What a filter demands, as keys: an entry needs one key from each group. Also where a search stands in each key's list. */
@@ -96,10 +96,20 @@ export class Postings {
     }
   }
 
+  /** Where the key's list starts. An unknown key's is the empty list at the very end. */
+  private listOf(key: number): number {
+    return this.data[this.slotOf(key) + 1] || this.data.length - 1;
+  }
+
+  /** The rough rank of the first entry under the key, or `LAST` if there is none. */
+  bestRank(key: number): number {
+    const first = this.data[this.listOf(key)] ?? LAST;
+    return first === LAST ? LAST : (this.data[first] ?? LAST);
+  }
+
   /** Puts the search at the start of this store's lists. */
   begin({ keys, places }: Search): void {
-    for (let at = 0; at < keys.length; at++)
-      places[at] = this.data[this.slotOf(keys[at] ?? LAST) + 1] || this.data.length - 1;
+    for (let at = 0; at < keys.length; at++) places[at] = this.listOf(keys[at] ?? LAST);
   }
 
   /** The first number from `from` on that has the keys and a rough rank of at most `worstRank`, or -1. */

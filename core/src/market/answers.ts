@@ -23,6 +23,7 @@ import { describeHistory } from '../history';
 import { isOpen } from '../hours';
 import type { Store } from '../model';
 import { ANYTHING, readQuestion, toParsed, type Question } from '../questions';
+import { remember } from '../remember';
 import type { Instant } from '../time';
 import { dealIdOf, sameDeal, type NearCard } from './cards';
 import { filterOf, type Filter } from './filter';
@@ -46,13 +47,22 @@ export interface StorePart extends Pick<NearbyStore, 'distanceMi' | 'cheapest'> 
 const RESULT_COUNT = 3;
 const SAME_DEAL_SHOWN = 100;
 
+/** Side by side in memory, since each request reads them all. */
+const positionsOf = remember((shelves: readonly Shelf[]) =>
+  Float64Array.from(shelves.flatMap(({ store }) => [store.lat, store.lng])),
+);
+
 /** Distances are rounded before they are compared, so that the phone can break a tie as the server does. */
-function shelvesIn(market: MarketView, area: Area): NearShelf[] {
+function shelvesIn({ shelves }: MarketView, area: Area): NearShelf[] {
+  const positions = positionsOf(shelves);
   const near: NearShelf[] = [];
-  for (const shelf of market.shelves) {
-    const miles = distanceMi(area, shelf.store);
-    if (miles <= area.radiusMi) near.push({ shelf, distanceMi: Math.round(miles * 1e4) / 1e4 });
-  }
+  shelves.forEach((shelf, place) => {
+    const miles = distanceMi(area, {
+      lat: positions[2 * place] ?? NaN,
+      lng: positions[2 * place + 1] ?? NaN,
+    });
+    if (miles <= area.radiusMi) near.push({ shelf, place, distanceMi: Math.round(miles * 1e4) / 1e4 });
+  });
   return near;
 }
 
@@ -70,8 +80,8 @@ function filterFor(market: MarketView, question: Question): Filter {
   );
 }
 
-function wantsStore({ stores, openNow }: Question, { store }: Shelf, now: Instant): boolean {
-  return (stores?.ids.includes(store.id) ?? true) && (!openNow || isOpen(store.hours, now));
+function wantsStore({ stores, openNow }: Question, shelf: Shelf, now: Instant): boolean {
+  return (stores?.ids.includes(shelf.store.id) ?? true) && (!openNow || isOpen(shelf.store.hours, now));
 }
 
 function toMatch(market: MarketView, { entry, distanceMi }: Found): Match {
@@ -133,8 +143,15 @@ export class Answers {
 
     const leader = found[0]?.entry.shelf;
     const oneStore = found.length === RESULT_COUNT && found.every(({ entry }) => entry.shelf === leader);
-    const others = oneStore ? near.filter(({ shelf }) => shelf !== leader) : [];
-    const [next] = market.top(others, filter, order, 1, 1);
+    const [next] = oneStore
+      ? market.top(
+          near.filter(({ shelf }) => shelf !== leader),
+          filter,
+          order,
+          1,
+          1,
+        )
+      : [];
     return {
       parsed: toParsed(question),
       results: found.map((match) => toMatch(market, match)),
@@ -171,10 +188,7 @@ export class Answers {
     const near = shelvesIn(market, request).sort(
       (a, b) => a.distanceMi - b.distanceMi || compareIds(a.shelf.store.id, b.shelf.store.id),
     );
-    const cheapest = market.cheapest(
-      near.map(({ shelf }) => shelf),
-      filter,
-    );
+    const cheapest = market.cheapest(near, filter);
     return near.map(({ shelf, distanceMi }, at) => {
       const entry = wantsStore(asked, shelf, now) ? (cheapest[at] ?? null) : null;
       return { store: shelf.store, distanceMi, cheapest: entry && market.presentEntry(entry) };
@@ -190,7 +204,12 @@ export class Answers {
     const shelf = market.shelfOf(request.id);
     if (!shelf) throw new ApiError('not_found', 'There is no such store');
     const feed = { category: null, sort: 'discount' } as const;
-    const { cards, nextCursor } = pageOfCards(market, [{ shelf, distanceMi: 0 }], feed, request);
+    const { cards, nextCursor } = pageOfCards(
+      market,
+      [{ shelf, place: market.shelves.indexOf(shelf), distanceMi: 0 }],
+      feed,
+      request,
+    );
     return { store: shelf.store, deals: cards.map(({ card }) => market.presentCard(card)), nextCursor };
   }
 

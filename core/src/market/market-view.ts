@@ -20,7 +20,7 @@ export interface MarketView {
   /** The first `count` matches in `order`, with at most `perStore` from one store. */
   top(near: readonly NearShelf[], filter: Filter, order: Order, count: number, perStore: number): Found[];
   /** Each shelf's cheapest match. */
-  cheapest(shelves: readonly Shelf[], filter: Filter): (Entry | null)[];
+  cheapest(near: readonly NearShelf[], filter: Filter): (Entry | null)[];
   cards(near: readonly NearShelf[], feed: Feed, offset: number, count: number): NearCard[];
   /** Also finds a listing that has left its menu. */
   locate(listingId: string): { stock: StoreStock; record: StockedListing } | undefined;

@@ -40,7 +40,7 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
         )
         .sort(compareFound(order))
         .slice(0, count),
-    cheapest: (some, filter) => some.map((shelf) => matchesOn(shelf, filter, 'price')[0] ?? null),
+    cheapest: (near, filter) => near.map(({ shelf }) => matchesOn(shelf, filter, 'price')[0] ?? null),
     cards: (near, { category, sort }, offset, count) =>
       near
         .flatMap(({ shelf, distanceMi }) => dealCards(shelf, category).map((card) => ({ card, distanceMi })))

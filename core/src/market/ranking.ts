@@ -9,6 +9,8 @@ export type Order = 'price' | 'discount' | 'soonest';
 
 export interface NearShelf {
   shelf: Shelf;
+  /** Where the shelf is among the market's. */
+  place: number;
   distanceMi: number;
 }
 
