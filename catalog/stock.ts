@@ -129,8 +129,3 @@ export function loadListing(
   const row = select.get(Number(number), storeId);
   return row && { storeId, record: new StoredListing(storeId, row) };
 }
-
-export function loadSellers(db: Catalog, productId: string): Set<string> {
-  const select = db.prepare<[number], string>('SELECT store_id FROM listings WHERE product_id = ?').pluck();
-  return new Set(select.all(Number(productId.slice(1))));
-}

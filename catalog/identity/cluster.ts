@@ -1,7 +1,7 @@
+import { groupBy } from '@eighth-mile/core';
 import { attributesAgree } from './attributes';
 import { decoderFor } from './codes';
 import type { Description } from './describe';
-import { groupBy } from './group-by';
 import { isRespelling, likenessKeys, squash } from './likeness';
 import { learnLines, splitLines } from './lines';
 import type { Placement } from './makers';

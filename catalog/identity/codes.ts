@@ -1,5 +1,5 @@
+import { groupBy } from '@eighth-mile/core';
 import { nameWordsOf } from './brands';
-import { groupBy } from './group-by';
 import { squash } from './likeness';
 
 const BRACKETED = /\(([A-Z][A-Z\d-]{1,11})\)/g;

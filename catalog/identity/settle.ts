@@ -1,9 +1,8 @@
-import { dayOf, type ItemFacts, type ItemText } from '@eighth-mile/core';
+import { groupBy, dayOf, type ItemFacts, type ItemText } from '@eighth-mile/core';
 import { decodeHistory } from '../history-column';
 import { attributesAgree } from './attributes';
 import { cluster, type Spelling } from './cluster';
 import { describe, type Description } from './describe';
-import { groupBy } from './group-by';
 import type { Place } from './makers';
 import type { DescriptionRow, ListingRow, Range, Statements } from './statements';
 

@@ -16,7 +16,7 @@ import {
 } from '@eighth-mile/core';
 import type { Statement } from 'better-sqlite3';
 import type { Catalog } from '../database';
-import { loadListing, loadSellers, loadStock } from '../stock';
+import { loadListing, loadStock } from '../stock';
 import { visibleRevisions } from '../stores';
 import { MarketSearch } from './market-search';
 import { mergeFeeds, type FeedReader } from './merge-feeds';
@@ -123,9 +123,5 @@ export class MarketIndex implements MarketView {
     const listing = loadListing(this.db, listingId);
     const stock = listing && this.stores.get(listing.storeId)?.stock;
     return stock && { stock, record: listing.record };
-  }
-
-  sellersOf(productId: string): Set<string> {
-    return loadSellers(this.db, productId);
   }
 }

@@ -3,6 +3,7 @@ export * from './freshness';
 export * from './geo/distance';
 export * from './geo/outline';
 export * from './geo/zips';
+export * from './group-by';
 export * from './history';
 export * from './hours';
 export * from './items';

@@ -189,3 +189,15 @@ test('the log holds no question, point, install id or address, even of a request
   assert.match(lines.join(), /A request failed/);
   assert.doesNotMatch(lines.join(), /wedding|42\.3333|secret-install|127\.0\.0\.1/);
 });
+
+test('replies sent side by side, compressed or not, do not mix', async () => {
+  const paths = Array.from(
+    { length: 120 },
+    (_, at) => `/${at % 2 ? 'stores' : 'deals'}?lat=${42.3 + at / 500}&lng=-83.1&radiusMi=25`,
+  );
+  const read = async (path: string, at: number) =>
+    (await fetch(server.url + path, { headers: { 'accept-encoding': at % 3 ? 'gzip' : 'identity' } })).text();
+  const oneByOne: string[] = [];
+  for (const path of paths) oneByOne.push(await read(path, 0));
+  assert.deepEqual(await Promise.all(paths.map(read)), oneByOne);
+});

@@ -61,17 +61,3 @@ export function storesJson(parts: readonly StorePart[]): OpenJson {
 export function plainJson(reply: object): OpenJson {
   return [unclosed(reply)];
 }
-
-export function closeJson(json: OpenJson, sample: boolean): Buffer {
-  json.push(sample ? ',"sample":true}' : '}');
-  const bytes = Buffer.allocUnsafe(json.reduce((length, piece) => length + piece.length, 0));
-  let end = 0;
-  for (const piece of json) {
-    // For a few characters, a loop beats the call into Node that Buffer.write makes.
-    if (typeof piece === 'string')
-      for (let at = 0; at < piece.length; at++) bytes[end + at] = piece.charCodeAt(at);
-    else bytes.set(piece, end);
-    end += piece.length;
-  }
-  return bytes;
-}

@@ -2,7 +2,7 @@ import { toIso, type HealthReply, type Instant } from '@eighth-mile/core';
 import { Router, type Request, type RequestHandler } from 'express';
 import { lastCollectedAt } from '../../catalog/store-reads';
 import type { ServedMarket } from '../served-market';
-import { askJson, closeJson, dealsJson, plainJson, storesJson, type OpenJson } from './reply-json';
+import { askJson, dealsJson, plainJson, storesJson, type OpenJson } from './reply-json';
 import {
   readAskRequest,
   readDealsRequest,
@@ -11,6 +11,7 @@ import {
   readPageRequest,
   readStoresRequest,
 } from './requests';
+import { sendJson } from './send-json';
 
 type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => OpenJson;
 
@@ -19,7 +20,7 @@ export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instan
     (answer: Answer): RequestHandler<{ id: string }> =>
     (request, response) => {
       const market = currentMarket();
-      response.type('json').send(closeJson(answer(market, request, clock()), market.sample));
+      sendJson(response, answer(market, request, clock()), market.sample);
     };
 
   return Router()

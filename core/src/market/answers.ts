@@ -19,6 +19,7 @@ import {
   type StoresRequest,
 } from '../api';
 import { distanceMi } from '../geo/distance';
+import { groupBy } from '../group-by';
 import { describeHistory } from '../history';
 import { isOpen } from '../hours';
 import type { Store } from '../model';
@@ -111,16 +112,23 @@ function entryOf(market: MarketView, listingId: string, now: Instant): Entry {
   return entry;
 }
 
+const entriesByProduct = remember(({ entries }: Shelf) =>
+  groupBy(
+    entries.filter(({ rankable }) => rankable),
+    ({ record }) => record.productId,
+  ),
+);
+
 function elsewhere(market: MarketView, { record, shelf }: Entry, area: Area): Found[] {
-  const sellers = market.sellersOf(record.productId);
   const otherSize = ({ entry }: Found): number => Number(entry.record.facts.size !== record.facts.size);
   const byPrice = compareFound('price');
   return shelvesIn(market, area)
-    .filter((near) => near.shelf.store.id !== shelf.store.id && sellers.has(near.shelf.store.id))
-    .flatMap(({ shelf: { entries }, distanceMi }) =>
-      entries
-        .filter((entry) => entry.rankable && entry.record.productId === record.productId)
-        .map((entry) => ({ entry, distanceMi })),
+    .filter((near) => near.shelf.store.id !== shelf.store.id)
+    .flatMap((near) =>
+      (entriesByProduct(near.shelf).get(record.productId) ?? []).map((entry) => ({
+        entry,
+        distanceMi: near.distanceMi,
+      })),
     )
     .sort((a, b) => otherSize(a) - otherSize(b) || byPrice(a, b));
 }

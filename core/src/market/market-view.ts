@@ -24,7 +24,6 @@ export interface MarketView {
   cards(near: readonly NearShelf[], feed: Feed, offset: number, count: number): NearCard[];
   /** Also finds a listing that has left its menu. */
   locate(listingId: string): { stock: StoreStock; record: StockedListing } | undefined;
-  sellersOf(productId: string): ReadonlySet<string>;
   presentEntry(entry: Entry): PricedItem;
   presentCard(card: Card): StoreDeal;
 }

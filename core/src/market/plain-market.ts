@@ -50,10 +50,6 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
       stocks.flatMap((stock) =>
         stock.listings.filter(({ id }) => id === listingId).map((record) => ({ stock, record })),
       )[0],
-    sellersOf: (productId) =>
-      new Set(
-        entries.filter(({ record }) => record.productId === productId).map(({ shelf }) => shelf.store.id),
-      ),
     presentEntry,
     presentCard,
   };
