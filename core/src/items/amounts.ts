@@ -14,17 +14,17 @@ export interface Amount {
 /** The trade's ounce, of which an eighth is 3.5 g. */
 export const OUNCE_GRAMS = 28;
 
-const NUMBER = String.raw`\d{1,2},\d{3}|\d{1,5}(?:\.\d{1,4})?|\.\d{1,4}`;
-const FRACTION = String.raw`[13] ?\/ ?[248](?:th)?|half(?: an?)?|quarter|eighth`;
-const UNIT = String.raw`mgs?|milligrams?|g|gr|gms?|grams?|ozs?|ounces?`;
+const NUMBER = String.raw`\d{1,2},\d{3}|\d{1,2},\d{1,2}(?= ?g)|\d{1,5}(?:\.\d{1,4})?|\.\d{1,4}`;
+const FRACTION = String.raw`(?:[13] ?\/ ?[248](?:th)?|half|quarter|qtr|eighth|8th)(?:(?: of)? an?)?|two(?= o)`;
+const UNIT = String.raw`mgs?|milligrams?|g|gr|gms?|grams?|ozs?|ounces?|(?<!\d ?)zip`;
 
 /** "3.5g", "1/8 oz", "half gram", "10x20mg", "20mg x 10". */
 export const AMOUNT_PATTERN =
   String.raw`(?:(?<![\d.#])(\d{1,3}) ?(?:pk|pack|ct|pc)? ?[x×*] ?)?` +
-  String.raw`(?<!\d)(${FRACTION}|${NUMBER})[ -]?(${UNIT})` +
-  String.raw`(?: ?[x×*] ?(\d{1,3})(?![\d.]| ?m?g\b)|(?![a-z]))`;
+  String.raw`(?<!\d|#(?=\d+ o)|\$[\d.]{0,6})(${FRACTION}|${NUMBER})[ -]?(${UNIT})` +
+  String.raw`(?: ?[x×*] ?(\d{1,3})(?![\d.]| ?m?g\b)|(?![a-z]|(?<=mg) ?\/ ?(?:g|ml)\b))`;
 /** Sizes that need no number. A lone "half" or "quarter" is too often part of a name. */
-export const SIZE_WORD_PATTERN = String.raw`\b(?:(eighths?|1\/8(?:th)?|8ths?)|(?<!fl[. ]{0,2}|fluid )(ounces?|ozs?(?! kush))|(?:full|one|per|by the) gram|gram|(?<=\()g(?=\)))\b`;
+export const SIZE_WORD_PATTERN = String.raw`\b(?:(eighths?|1\/8(?:th)?|8ths?)|(?<!fl[. ]{0,2}|fluid |of |\$[\d.]{1,6} ?(?:\/|an|per) ?)(ounces?|ozs?(?! kush| cannabis))|(?:full|one|per|by the) gram|(?<!\$[\d.]{1,6} ?(?:\/|a) ?)gram|(?<=\()g(?=\)))\b`;
 /** "5pk", "5-Pack", "20 ct", "pack of 5". */
 export const COUNT_PATTERN = String.raw`(?<![\d.:#])(\d{1,3})[ -]?(?:pks?|pcks?|packs?|ct|count|pcs?|pieces?)\b|\bpack of (\d{1,3})\b`;
 export const CANNABINOID = String.raw`thc[av]?|cb[dngc][av]?`;
@@ -56,12 +56,16 @@ const PER_PACKAGE = /^(?: ?thc)?[ (]{0,2}(?:total|net|per (?:pack|bag|box|bottle
 /** How far from a figure the words that describe it are looked for. */
 const NEARBY = 24;
 
-/** "3.5", "1,000", "1/8" or "half" as a number. */
+/** "3.5", "3,5", "1,000", "1/8" or "half" as a number. */
 export function valueOf(figure: string): number {
+  if (figure === 'two') return 2;
   if (figure.startsWith('half')) return 1 / 2;
-  if (figure === 'quarter') return 1 / 4;
-  if (figure === 'eighth') return 1 / 8;
-  const [top = '', bottom = '1'] = figure.replace(',', '').split('/');
+  if (/^(?:quarter|qtr)/.test(figure)) return 1 / 4;
+  if (/^(?:eighth|8th)/.test(figure)) return 1 / 8;
+  const [top = '', bottom = '1'] = figure
+    .replace(/,(?=\d{3})/, '')
+    .replace(',', '.')
+    .split('/');
   return parseFloat(top) / parseFloat(bottom);
 }
 
@@ -93,7 +97,7 @@ export function amountsIn(text: string): Amount[] {
     const end = AMOUNTS.lastIndex;
     const after = text.slice(end, end + NEARBY);
     const unit = unitWord.startsWith('m') ? 'mg' : 'g';
-    const inOunces = unitWord.startsWith('o');
+    const inOunces = /^[oz]/.test(unitWord);
     const substance =
       unit === 'mg'
         ? substanceOf(text.slice(Math.max(free, match.index - NEARBY), match.index), after)

@@ -49,7 +49,7 @@ const HINTS: Signs = [
 ];
 
 const HARDWARE =
-  /(?<!(?:with|w\/|\+|&|and|free|includes) ?)\b(?:batter(?:y|ies)|charger|voltage|\d+ ?mah|lighter|grinder|rolling (?:papers?|tray)|empty|t.shirt|hoodie)\b/;
+  /(?<!(?:with|w\/|\+|&|and|free|includes) ?)\b(?:batter(?:y|ies)|charger|voltage|\d+ ?mah|lighter|grinder|rolling (?:papers?|tray)|empty|t.shirt|hoodie|box mod|dab (?:tool|mat|rig)|(?:quartz|\d+ ?mm) banger|carb cap|nectar collector)\b/;
 const GEAR =
   /\b(?:papers|wraps?|cones|tips|tray|pipe|bong|rig|torch|hat|shirt|kit|device|vaporizer|seeds|clones?)\b/;
 const FOR_PETS = /\b(?:pets?|(?:dog|cat) (?:treats?|chews?)|cat.?nip)\b/;
@@ -129,7 +129,7 @@ export function categoryOf(wording: Wording): Category {
 
   const gramsInName = inName.find(({ unit }) => unit === 'g')?.value;
   const grams = gramsInName ?? inLabel.find(({ unit }) => unit === 'g')?.value;
-  if (inName.length === 0) {
+  if (inName.every(({ value }) => value === 0)) {
     if (HARDWARE.test(name) && !(filed === 'flower' && grams !== undefined)) return 'other';
     if (grams === undefined && filed !== 'edible' && filed !== 'topical' && GEAR.test(name)) return 'other';
   }

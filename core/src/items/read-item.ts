@@ -9,7 +9,7 @@ import { gradeOf, isCbdOnly, traitsOf } from './traits';
 import { wordingOf } from './wording';
 
 /** Stored facts are read again when this changes. */
-export const ITEM_READER_VERSION = 6;
+export const ITEM_READER_VERSION = 7;
 
 const NO_BRAND = /^(?:n\/?a|none|no brand|unbranded|unknown|generic|other|accessories|-*)$/;
 

@@ -5,6 +5,9 @@ import { amountsIn, countIn, type Amount } from './amounts';
 /** No real field is longer. Reading no further bounds the time that any text can take. */
 export const MOST_READ = 240;
 
+/** "+ free 1g pre-roll" is not what the item is. */
+const THROWN_IN = /(?<=\w )(?:\+|with|w\/) ?(?:a )?free .*/;
+
 /** An item's fields made plain, with the figures that they state. */
 export interface Wording {
   name: string;
@@ -24,11 +27,13 @@ export function plainText(text: string | null): string {
   if (!text) return '';
   const read = text.slice(0, MOST_READ);
   if (/^[ -&(-_a-~]*$/.test(read)) return read.toLowerCase();
-  return foldText(read).replace(/⁄/g, '/').slice(0, MOST_READ);
+  return foldText(read.replace(/(?<=\d)[¼½¾⅛]/g, ' $&'))
+    .replace(/⁄/g, '/')
+    .slice(0, MOST_READ);
 }
 
 export function wordingOf(text: ItemText): Wording {
-  const name = plainText(text.name);
+  const name = plainText(text.name).replace(THROWN_IN, '');
   const label = plainText(text.sizeLabel).replace(/_/g, ' ');
   return {
     name,
@@ -44,7 +49,14 @@ export function wordingOf(text: ItemText): Wording {
   };
 }
 
-/** A field that holds nothing but a size may leave the ounce unsaid: "1/4", "half". */
+/** What a field that holds nothing but a size may leave unsaid. In a name, these figures could be the strain's. */
+const LABEL_SPELLINGS: [RegExp, string][] = [
+  [/^(?:1\/[24](?:th)?|half|quarter|qtr)$/, '$& oz'],
+  [/^zip$/, '1 oz'],
+  [/^([12])[ -]1\/2(?= ?[og])/, '$1.5'],
+  [/^3[.,]50?$/, '3.5g'],
+];
+
 export function amountsInLabel(label: string): Amount[] {
-  return amountsIn(/^ *(?:1\/[24]|half|quarter) *$/.test(label) ? `${label.trim()} oz` : label);
+  return amountsIn(LABEL_SPELLINGS.reduce((text, [from, to]) => text.replace(from, to), label.trim()));
 }
