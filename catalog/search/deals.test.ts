@@ -172,3 +172,9 @@ test('an offer on every weight of a strain prices only the weight that it names'
   ]);
   assert.deepEqual(shop.brief('soap', MONDAY), ['a Soap 4500', 'a Soap 18000']);
 });
+
+test("a half-price item keeps its price under the brand's BOGO", () => {
+  const shop = openShop();
+  shop.apply('a', MONDAY, [gummies('Peach', 8, { was: 16, brand: 'Acme' })], { deals: ['BOGO Acme'] });
+  assert.deepEqual(shop.brief('cheapest edible', MONDAY), ['a Peach 800']);
+});

@@ -42,7 +42,12 @@ function causeOfMarkdown(
   links: readonly OfferLink[],
 ): StoreOffer | undefined {
   const possible = links.filter(({ offer }) => isRunning(offer.reading.schedule, listing.checkedAt));
-  const exact = possible.filter(({ offer }) => givesPrice(offer.reading, regular, listing.priceCents));
+  // A half-price item at a store that also runs a BOGO still costs half for one.
+  const exact = possible.filter(
+    ({ attached, offer: { reading } }) =>
+      (attached || reading.terms === null || isSingleItem(reading.terms)) &&
+      givesPrice(reading, regular, listing.priceCents),
+  );
   const timedOnItem = ({ attached, offer: { reading } }: OfferLink): boolean =>
     attached &&
     isTimed(reading) &&

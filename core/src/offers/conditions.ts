@@ -37,6 +37,9 @@ const FOR_SOME_SHOPPERS = anyOf([
   /\b(?:spend\w{0,3}|minimum|min|orders?|purchases?|w\/ ?purchase|with (?:any|every|each|an?))\b/,
   /\$[\d.]+ ?(?:\+|or more|(?:and|&) (?:up|over))|\bover [$\d]|\b(?:your|cart|basket) total\b/,
   /\bfirst \d+ (?:customer|people|shopper|guest)/,
+  // Errands are endless, so these go by the words that bring one in.
+  /\b(?:if|when) (?:you|u|we|the|its?)\b(?! buys?\b)|\bon your\b|\btext \w+ to\b|\bspin (?:the|our|to)\b/,
+  /\badd.?ons?\b|\badd (?:an?|any|\d)\b|\b(?:at our [a-z ]{1,20}locations?|locations? only)\b/,
 ]);
 
 const LEAST_QUANTITY =

@@ -51,6 +51,7 @@ describe('brands, goods and sizes', () => {
     '20% off all eighths': 'eighth deli',
     '20% off Blue Dream': 'eighth cart',
     'Dab Day Tuesday: 15% off all concentrates and vapes': 'cart disposable rosin',
+    'Wax Wednesday 25% off concentrates': 'rosin',
     'HoneyBear Wednesday: 20% off everything': 'gummy ratio',
     'Vape Sale: 20% off everything': 'cart disposable',
     'BOGO full priced edibles': 'gummy',

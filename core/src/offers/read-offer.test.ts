@@ -47,7 +47,9 @@ describe('terms', () => {
       Cart & battery $25; Buy 1 vape and 1 edible for $30; Buy 2 bars, get a pack of mints for $4; BOGO 50;
       BOGO $5 off; Buy 1 vape get 1 free battery; Acme vapes B1G1 free battery; Buy 2 get the 5th free;
       20% off except Sunday; Black Friday 40% off; 20% off 2/30; 20% off 1/8 only; 20% off 4-6; 20% off in July;
-      20% off 9-11am & 7-9pm; 20% off 13pm-2pm; 20% off tomorrow`.split(/;\s+/);
+      20% off 9-11am & 7-9pm; 20% off 13pm-2pm; 20% off tomorrow; $3 ATM fee; 20% off, already applied;
+      20% off (price includes discount); Late night 20% off; 20% off everything for casino staff;
+      Valentine's Day only: 30% off`.split(/;\s+/);
     assert.deepEqual(
       doubtful.filter((text) => read(text).terms),
       [],
@@ -57,7 +59,10 @@ describe('terms', () => {
   it('marks an offer that is not for every purchase', () => {
     const limited = `First visit: 30% off; Veterans save 10%; Members 20% off; 20% off (members only);
       Spend $100, get 10% off; 15% off online orders; MED 2 for $90; Buy 2+ for $25 each; Buy 4 vapes, get 20% off;
-      Happy hour 20% off; 20% off with code LEAF`.split(/;\s+/);
+      Happy hour 20% off; 20% off with code LEAF; 20% off if you follow us;
+      Add a pre-roll for $2; $5 pre-roll add-on; Spin the wheel for 50% off; 20% off at our Monroe location`.split(
+      /;\s+/,
+    );
     assert.deepEqual(
       limited.filter((text) => !read(text).conditional || read(text).terms),
       [],

@@ -10,7 +10,8 @@ const QUALIFIED_WEEKDAY =
   /\b(?:black|cyber|green|first|1st|2nd|3rd|last|next|other|except|excl\w{0,5}|not|not valid|but|start\w{0,3}|begins)(?: on)? @/;
 const UNREAD_TIME = anyOf([
   /\d ?[ap]m\b|\d:\d\d\b|\d ?[ap]? ?- ?\d{1,2} ?[ap]?\b(?! ?(?:pack|pk|g|mg)\b|[.%/])/,
-  /\b(?:tomorrow|noon|mornings|evenings|nights|until|till|ends|expires|starts|starting|coming soon|next week)\b/,
+  /\b(?:tomorrow|noon|mornings|evenings|nights|until|till|ends|expires|starts|starting|expired|coming soon|next week)\b/,
+  /\b(?:late night|morning special|at lunch|rainy days?|(?<!all )(?:day|eve) only)\b/,
   /\b(?:first|last) hour\b|\bof (?:the|each|every) month\b|@ (?:excluded|morning|afternoon|evening|night)/,
 ]);
 

@@ -52,8 +52,12 @@ const INEXACT = anyOf([
   /\$[\d.]+ ?(?:\/|per |a )?(?:g|gram|mg)s?\b|\$[\d.]+ (?:value|credit|gift|(?:and|&|or) (?:under|less))/,
   /\$[\d.]+ off (?:everything|store ?wide|(?:the |your )?(?:entire|whole))|\bbogo \d\d\b(?![%.]| ?m?g\b)/,
   /(?<![\d./])[2-9] ?(?:grams for|oz\b(?!.{0,30}%))|\b(?:qp|lbs?)\b/,
-  /\b(?:back|credit|rebate|bundles?|combos?)\b/,
+  /\b(?:back|credit|rebate|bundles?|combos?|fees?|deposit)\b/,
+  /\balready (?:applied|included|taken)\b|\breflect(?:s|ed)\b|\bas marked\b|\bincludes? (?:the )?discount\b/,
 ]);
+/** "For casino staff", or only "for Halloween": the words can't tell. */
+const FOR_SOMEONE =
+  /\boff\b[a-z ]{0,30} for (?!(?:an?|any|the|only|just|free|everyone|all (?:customers|adults))\b)[a-z]/;
 const TAX_INCLUDED =
   /\botd\b|\bout.the.door\b|\btax(?:es)? (?:is |are )?incl|\b(?:after|with|incl\w{0,5}) tax/;
 const UNREAD_TERMS =
@@ -149,7 +153,8 @@ function mayBeBundle({ rest }: Wording): boolean {
 
 export function readTerms(wording: Wording): TermsReading {
   const type = wording.has(ANY_BUY_AND_GET) ? 'bogo' : wording.has(ANY_MULTIBUY) ? 'multibuy' : 'sale';
-  const inexact = wording.has(INEXACT) || (wording.has(TAX_INCLUDED) && wording.has(/\$/));
+  const inexact =
+    wording.has(INEXACT) || wording.has(FOR_SOMEONE) || (wording.has(TAX_INCLUDED) && wording.has(/\$/));
   const bundle = mayBeBundle(wording);
   const tiers = [...wording.take(SINGLE_OR), ...wording.take(TIER)].map(([dollars]) => centsOf(dollars));
   const stated = [

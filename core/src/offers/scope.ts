@@ -52,6 +52,8 @@ const TRAILING_EXCLUSION = /\b(?:excluded|not included|not eligible)\b/;
 const NEGATION = /\bnon[ -]?([a-z]+)/g;
 const PHRASE_END = /[|()[\]!?;]|:(?!\d)|\.(?!\d)| - /;
 const TITLE = /@|\b(?:specials?|deals?|sale|hour|bird|owl)\b/;
+/** "Wax Wednesday" is not on wax alone when it goes on to say "concentrates". */
+const DAY_THEME = /^(?:waxy?|shatter) (?=@.*\bconcentrate)|^thirsty (?=@)/;
 
 const OUNCES = '(?:oz|ounce|zip)s?';
 const SIZES: [RegExp, string][] = [
@@ -87,7 +89,10 @@ export function readScope(wording: Wording, tierCents: Cents | null): Scope | nu
   const storewide = wholeStore || wording.has(ALL_ITEMS);
   const sweeping = storewide || wording.has(/\b(?:all|any)\b/);
 
-  const [first = '', ...others] = wording.rest.split(PHRASE_END).filter((phrase) => phrase.trim());
+  const [first = '', ...others] = wording.rest
+    .replace(DAY_THEME, '')
+    .split(PHRASE_END)
+    .filter((phrase) => phrase.trim());
   // In "Acme Sale: 20% off all products" the first phrase says whose.
   const isTitle =
     TITLE.test(first) && !/=|\b(?:all|any)\b/.test(first) && (storewide ? wholeStore : sweeping);
