@@ -16,9 +16,10 @@ const UNITS = new Phrases<Size['unit']>()
   .add('oz, ozs, ounce, zip, zips, o, fl oz', 'oz');
 const BEFORE_UNIT = new Phrases<true>().add('th, a, an, of a, of an, th of an', true);
 const UP_TO = new Phrases<true>().add(
-  'under, below, less than, lower than, cheaper than, no more than, not more than, not over, at most, up to, max, maximum, budget of, budget is, <',
+  'under, below, less than, lower than, cheaper than, no more than, not more than, not over, nothing over, nothing above, nothing more than, at most, up to, max, maximum, budget of, budget is, <',
   true,
 );
+const AT_LEAST = new Phrases<true>().add('over, above, more than, at least', true);
 const OR_LESS = new Phrases<true>().add(
   'or less, or under, or below, or cheaper, and under, max, tops',
   true,
@@ -101,6 +102,13 @@ const price: Reader = (tokens, at) => {
   return { meaning: { type: 'price', most: toCents(money.dollars) }, length: length + tail };
 };
 
+/** A filter has no lowest price, and "over $50" must not be taken for a limit of $50. */
+const floor: Reader = (tokens, at) => {
+  const lead = AT_LEAST.at(tokens, at)?.length;
+  if (!lead) return null;
+  return { meaning: FILLER, length: lead + (moneyAt(tokens, at + lead, false)?.length ?? 0) };
+};
+
 /** "b2g1", "buy 2 get 1", "2 for 1", "3 for $11", "5/$25", "50% off". */
 const deal: Reader = (tokens, at) => {
   const found = (length: number, dealType?: 'bogo' | 'multibuy'): Found => ({
@@ -138,7 +146,7 @@ const whereabouts: Reader = (tokens, at) => {
   return isMeasure ? { meaning: FILLER, length: 2 } : null;
 };
 
-const READERS = [whereabouts, deal, size, pack, price];
+const READERS = [whereabouts, deal, size, pack, price, floor];
 const STARTERS = new Set([
   'half',
   'quarter',
@@ -149,6 +157,7 @@ const STARTERS = new Set([
   'buy',
   '$',
   ...UP_TO.firstKeys(),
+  ...AT_LEAST.firstKeys(),
   ...Object.keys(SPELLED),
 ]);
 

@@ -19,7 +19,9 @@ export const FILLER_PHRASES = `
   get high, popular, thc, price, priced, pricing, cost, dollar, buck, money, worth, size, strain, brand, product, item,
   option, kind, type, stuff, thing, one, menu, store, shop, place, spot, dispensary, provisioning center, rec,
   recreational, adult use, cannabis, marijuana, otd, out the door, with tax, after tax, before tax, tax, total, bag, jar,
-  pack of, dominant, leaning, flavor, flavored, regular, plain, for sleep, to sleep, me sleep, with sleep, for sleeping, for insomnia, to relax, for energy, for sore muscles, for my back, covered, coated, for pain, for anxiety, $, %, <, /
+  pack of, dominant, leaning, flavor, flavored, regular, plain, for sleep, to sleep, me sleep, with sleep, for sleeping, for insomnia, to relax, for energy, for sore muscles, for my back, covered, coated, for pain, for anxiety,
+  for arthritis, for nausea, for stress, for focus, for daytime, for nighttime, for beginners, for headaches, for cramps,
+  favorite, fav, usual, howdy, sorry, btw, tbh, payday, point me, toward, ran out, run out, expensive, pricey, the d, $, %, <, /
 `;
 
 /** Everyday words that are also in names. They count only next to a name: "first class funk", but not "who is first". */
@@ -37,5 +39,7 @@ export const EVERYDAY_PHRASES = `
   pay, paying, spend, spending, save, saving, afford, charge, value, cash, broke, amount, range, rate, come, comes, coming,
   run, hook, hooked, score, shopping, visit, stop, keep, feel, feeling, sure, well, fine, cool, awesome, solid, fire, dank,
   monday, tuesday, wednesday, thursday, friday, saturday, sunday, legal, licensed, online, free, variety, selection,
-  fruity, tasty, yummy, smooth, mellow, mild, heavy, relaxing, uplifting, energizing, calming, exotic, rechargeable
+  fruity, tasty, yummy, smooth, mellow, mild, heavy, relaxing, uplifting, energizing, calming, exotic, rechargeable,
+  gassy, terpy, loud, sleepy, premium, hottest, crazy, insane, killer, amazing, sweet, poppin, popping, worthwhile, reasonable,
+  reliable, quickest, easiest, easy, simple, discreet, beginner, newbie, friendly, visiting, stocking, restock, needing
 `;

@@ -69,6 +69,32 @@ describe('readQuestion', () => {
     }
   });
 
+  it('drops what is said of the shopper or the occasion, and keeps a name that it does not know', () => {
+    for (const [text, words] of Object.entries({
+      'my girlfriend wants gummies': '',
+      'pre rolls for a party': '',
+      'eighth near the airport': '',
+      'carts that won’t clog': '',
+      'eighth that tastes good': '',
+      'insanely cheap joints': '',
+      'blue dream for my birthday': 'blue dream',
+      'looking for a flurbo cart': 'flurbo',
+      'price for the flurbo': 'flurbo',
+      'carts by flurbo': 'flurbo',
+      'an eighth of my flurbo': 'flurbo',
+      'i want my usual blue dream, an eighth': 'blue dream',
+      'pods for my flurbo': 'flurbo',
+      'woody eighth': 'woody',
+    })) {
+      assert.equal(read(text).words.join(' '), words, text);
+    }
+  });
+
+  it('takes no lowest price for a highest', () => {
+    assert.equal(read('flower over $50').maxPriceCents, null);
+    assert.equal(read('flower, nothing over $50').maxPriceCents, 5000);
+  });
+
   it('lets "no shake" added to any question win', () => {
     for (const text of [
       'shake ounce',

@@ -1,6 +1,7 @@
 import type { Trait } from '../items';
 import type { Category, Intent } from '../model';
 import { wordsOf } from '../words';
+import { withoutAsides } from './asides';
 import { ANYTHING, type Question, type QuestionContext } from './question';
 import { withSenses } from './senses';
 import { FILLER, type Kind, type Meaning, type Size, type Term } from './term';
@@ -88,7 +89,7 @@ function wordsOfKind(kind: Kind, text: string, head: Kind | null, beforeName: bo
 
 /** Null when nothing is left to look for once filler is dropped. */
 export function readQuestion(text: string, context: QuestionContext): Question | null {
-  const { wanted, refused } = splitRefused(withSenses(termsOf(text, context)));
+  const { wanted, refused } = splitRefused(withSenses(withoutAsides(termsOf(text, context))));
   const size = wanted.map(({ meaning }) => meaning).find((meaning) => meaning.type === 'size');
   const head = headOf(wanted, size);
   const question: Question = { ...ANYTHING, typedWords: [], category: head?.category ?? null };

@@ -15,6 +15,9 @@ const PLACES = new Phrases<true>()
     true,
   );
 
+/** "Insanely", "reasonably", but not "jelly" or "dragonfly". */
+const ADVERB = /^[a-z]{3,}(?:ab|ib|al|ous|ful|ive|ne|me|ent|ant|ing|ed)ly$/;
+
 /** A slip in a shorter word is as likely to be a name that we don't know. */
 const SHORTEST_MENDED = 5;
 /** Mending a name into a word that is then dropped, "butter" into "better", would answer another question. */
@@ -24,7 +27,9 @@ const MENDABLE = [...VOCABULARY.firstKeys()].filter((key) => {
   if (!meaning || (meaning.type === 'kind' && meaning.certainty === 'alone' && meaning.words === 'typed'))
     return false;
   const isDropped = meaning.type === 'filler' || meaning.type === 'everyday';
-  return key.length >= (isDropped ? SHORTEST_MENDED_FILLER : SHORTEST_MENDED);
+  // Gear outranks every other category, so "woody eighth" mended to "hoody" would lose the flower.
+  const isGear = meaning.type === 'kind' && meaning.category === 'other';
+  return key.length >= (isDropped ? SHORTEST_MENDED_FILLER : SHORTEST_MENDED + (isGear ? 2 : 0));
 });
 
 /** "cheapst" and "edibels" become our own words, unless some listing is spelled that way. */
@@ -67,7 +72,8 @@ export function termsOf(text: string, context: QuestionContext): Term[] {
       if (tokens[at] !== token) found = VOCABULARY.at(tokens, at);
     }
     const length = found?.length ?? 1;
-    const isUnlisted = found?.meaning.type === 'everyday' && !context.hasWord(token.key);
+    const isEveryday = found ? found.meaning.type === 'everyday' : ADVERB.test(token.key);
+    const isUnlisted = isEveryday && !context.hasWord(token.key);
     const meaning = isUnlisted ? FILLER : (found?.meaning ?? NAME);
     const typed = tokens
       .slice(at, at + length)

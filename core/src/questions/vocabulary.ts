@@ -50,7 +50,7 @@ export const VOCABULARY = new Phrases<Meaning>()
   .add('dispo, dispy', { type: 'dispo' })
 
   .add(
-    'cheap, cheaper, cheapest, lowest, low price, low cost, least expensive, less expensive, inexpensive, affordable, budget, bargain, best price, best value, good price, best deal on, best deal for, for less, break the bank, bang for the buck, bang for my buck',
+    'cheap, cheaper, cheapest, lowest, low price, low cost, least expensive, less expensive, inexpensive, affordable, budget, bargain, best price, best value, good price, best deal on, best deal for, for less, break the bank, bang for the buck, bang for my buck, bang for your buck, dirt cheap, rock bottom, least pricey',
     intent('cheapest'),
   )
   .add(
@@ -78,6 +78,7 @@ export const VOCABULARY = new Phrases<Meaning>()
   .add('half, halves, 1/2', ounces(1 / 2))
   .add('ounce, oz, ozs, zip, zips, an o, o of, full o, whole o', ounces(1))
   .add('three and a half, three and a half grams', grams(3.5))
+  .add('ounce and a half, oz and a half, 1 1/2 oz, 1 1/2 ounce', ounces(1.5))
   .add('quarter pound, quarter lb, qp', ounces(4))
   .add('gram, a g, full gram, whole gram, full g, per g', grams(1))
 
