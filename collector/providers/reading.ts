@@ -3,7 +3,9 @@ import { summarize } from '../files/input';
 import type { MenuReading, StoreDetails } from './provider';
 
 const MAX_PRICE_CENTS = 10_000_00;
-const MEDICAL_ONLY = /\bmed(ical)?[ -]only\b/i;
+const MEDICAL_ONLY = /\bmed(ical)?[ -]only\b|[([]med(ical)?[)\]]/i;
+const MEDICAL_HEADING = /^med(ical)?\b(?!.*\b(rec|adult))/i;
+const SOLD_OUT = /\b(sold[ -]out|out of stock)\b/i;
 
 type LeftOutReason = 'medical only' | 'sold out' | 'no price' | '$0' | 'over $10,000';
 
@@ -25,8 +27,9 @@ interface Findings {
 }
 
 function toItem({ medicalOnly, soldOut, priceCents, ...item }: Candidate): MenuItem | LeftOutReason {
-  if (medicalOnly || MEDICAL_ONLY.test(`${item.name}\n${item.category}`)) return 'medical only';
-  if (soldOut) return 'sold out';
+  const labels = `${item.name}\n${item.category}`;
+  if (medicalOnly || MEDICAL_ONLY.test(labels) || MEDICAL_HEADING.test(item.category)) return 'medical only';
+  if (soldOut || SOLD_OUT.test(labels)) return 'sold out';
   if (priceCents === null) return 'no price';
   if (priceCents === 0) return '$0';
   if (priceCents > MAX_PRICE_CENTS) return 'over $10,000';

@@ -84,8 +84,11 @@ Blank,Flower,,
 Unlisted,Flower,N/A,
 Gift,Flower,$0.00,
 Big Bar (Medical Only),Edible,30,
+Fern (MED),Flower,9,
+Fern,Medical Flower,9,
+Fern - SOLD OUT,Flower,9,
 Placeholder,Flower,99999,`);
-  assert.deepEqual(leftOut, { 'no price': 2, $0: 1, 'medical only': 1, 'over $10,000': 1 });
+  assert.deepEqual(leftOut, { 'no price': 2, $0: 1, 'medical only': 3, 'sold out': 1, 'over $10,000': 1 });
   assert.deepEqual([menu.complete, menu.items.length, menu.items[0]!.originalPriceCents], [true, 1, null]);
 });
 
