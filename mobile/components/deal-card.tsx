@@ -8,7 +8,7 @@ import { PriceCard } from '@/components/price-card';
 import { PriceRow } from '@/components/price-row';
 import { Text } from '@/components/ui/text';
 import { itemHref } from '@/lib/item-href';
-import { dealPrice, listingPrice } from '@/lib/shown-price';
+import { dealPrice, listingPrice, lowestEverLabel } from '@/lib/shown-price';
 
 interface Props {
   /** Without a distance, the card is on the store's own page. */
@@ -27,6 +27,8 @@ export function DealCard(props: Props): ReactElement {
   const { deal, now } = props;
   const { product, store, moreCount } = deal;
   const item = deal.listing && ageItem({ listing: deal.listing, deal, lowestEver: deal.lowestEver }, now);
+  const price =
+    item && (dealPrice(deal, now) ?? { ...listingPrice(item.listing), condition: 'before this offer' });
   const stale = isStale(deal.checkedAt, now);
   return (
     <PriceCard
@@ -42,17 +44,13 @@ export function DealCard(props: Props): ReactElement {
       <ItemBadges
         deal={deal}
         grade={product?.grade}
-        lowestEver={item?.lowestEver}
+        lowest={item && price && lowestEverLabel(item, price)}
         stale={stale}
         showDiscount
       />
-      {item && product ? (
+      {item && product && price ? (
         <>
-          <PriceRow
-            product={product}
-            listing={item.listing}
-            price={dealPrice(deal, now) ?? { ...listingPrice(item.listing), condition: 'before this offer' }}
-          />
+          <PriceRow product={product} listing={item.listing} price={price} />
           <DealTerms deal={deal} now={now} moreCount={moreCount} />
         </>
       ) : (

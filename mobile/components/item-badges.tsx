@@ -20,17 +20,18 @@ const GRADE_LABELS: Record<Grade, string | null> = {
 interface Props {
   deal?: Deal | null;
   grade?: Grade | null;
-  lowestEver?: boolean;
+  /** The words of the lowest-ever badge, if there is one. */
+  lowest?: string | null;
   stale?: boolean;
   /** Show the deal's discount beside its type. */
   showDiscount?: boolean;
 }
 
-export function ItemBadges({ deal, grade, lowestEver, stale, showDiscount }: Props): ReactElement | null {
+export function ItemBadges({ deal, grade, lowest, stale, showDiscount }: Props): ReactElement | null {
   const gradeLabel = grade && GRADE_LABELS[grade];
   // Worded "save 50%", since "BOGO 50% off" is how stores name a different deal.
   const percent = showDiscount && deal?.discountPct ? Math.round(deal.discountPct) : 0;
-  if (!deal && !gradeLabel && !lowestEver && !stale) return null;
+  if (!deal && !gradeLabel && !lowest && !stale) return null;
   return (
     <View style={styles.badges}>
       {deal && (
@@ -40,7 +41,7 @@ export function ItemBadges({ deal, grade, lowestEver, stale, showDiscount }: Pro
         />
       )}
       {gradeLabel && <Badge label={gradeLabel} tone="text" />}
-      {lowestEver && <Badge label="Lowest ever" tone="mint" icon="trending-down" />}
+      {lowest && <Badge label={lowest} tone="mint" icon="trending-down" />}
       {stale && <Badge label="may be outdated" tone="amber" icon="time-outline" />}
     </View>
   );

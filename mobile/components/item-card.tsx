@@ -7,7 +7,7 @@ import { PriceCard } from '@/components/price-card';
 import { PriceRow } from '@/components/price-row';
 import { Text } from '@/components/ui/text';
 import { itemHref } from '@/lib/item-href';
-import { leadingPrice } from '@/lib/shown-price';
+import { leadingPrice, lowestEverLabel } from '@/lib/shown-price';
 
 interface Props {
   /** Without a distance, the card is on the store's own page. */
@@ -20,7 +20,7 @@ interface Props {
 /** A listing as it stands at `now`, however long ago it was saved. */
 export function ItemCard({ match, now, leadWithDeal, best }: Props): ReactElement {
   const item = ageItem(match, now);
-  const { listing, product, store, distanceMi, deal, lowestEver } = item;
+  const { listing, product, store, distanceMi, deal } = item;
   const price = leadingPrice(item, leadWithDeal, now);
   const stale = isStale(listing.checkedAt, now);
   return (
@@ -34,7 +34,7 @@ export function ItemCard({ match, now, leadWithDeal, best }: Props): ReactElemen
       now={now}
       best={best}
     >
-      <ItemBadges deal={deal} grade={product.grade} lowestEver={lowestEver} stale={stale} />
+      <ItemBadges deal={deal} grade={product.grade} lowest={lowestEverLabel(item, price)} stale={stale} />
       <PriceRow product={product} listing={listing} price={price} best={best} showTax />
       {deal && <DealTerms deal={deal} now={now} />}
       {match.deal && !deal && <Text tone="muted">The deal on this item has ended.</Text>}

@@ -1,5 +1,6 @@
 import {
   formatClock,
+  formatShortMoney,
   type Cents,
   type Deal,
   type Instant,
@@ -41,4 +42,14 @@ export function leadingPrice(
   now: Instant,
 ): ShownPrice {
   return (aboutDeals && deal && dealPrice(deal, now)) || listingPrice(listing);
+}
+
+/** History follows what one costs at any hour, so beside any other price the badge names the one that it means. */
+export function lowestEverLabel(
+  { listing, lowestEver }: Pick<PricedItem, 'listing' | 'lowestEver'>,
+  shown: ShownPrice,
+): string | null {
+  if (!lowestEver) return null;
+  if (shown.cents === listing.priceCents) return 'Lowest ever';
+  return `Lowest ever without deal: ${formatShortMoney(listing.priceCents)}`;
 }

@@ -76,6 +76,19 @@ test('a card says what its deal comes to', async () => {
   expect(cardOf(/Lemon Drift/)).toHaveTextContent(/Lowest ever.*\$6 off · Usual price here.*Lantern Leaf/);
 });
 
+test('beside a deal’s price, "Lowest ever" names the single price that it is about', async () => {
+  const api = new MemoryApiClient(MARKET);
+  const { deals } = api;
+  api.deals = async (request) => {
+    const reply = await deals(request);
+    return { ...reply, deals: reply.deals.map((deal) => ({ ...deal, lowestEver: true })) };
+  };
+  await renderApp({ url: '/deals', api });
+  expect(cardOf(/Chocolate/)).toHaveTextContent(/Lowest ever without deal: \$12.*\$6\.00/);
+  expect(cardOf(/Orchard Haze/)).toHaveTextContent(/Lowest ever without deal: \$5.*\$4\.00/);
+  expect(within(cardOf(/Lemon Drift/)).getByText('Lowest ever')).toBeVisible();
+});
+
 test('a card opens its item under the same deal and chip, and an offer on no item opens its store', async () => {
   const app = await renderApp({ url: '/deals' });
   await tap('radio', 'Vape');
