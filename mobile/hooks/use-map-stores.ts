@@ -1,11 +1,11 @@
 import type { Area, NearbyStore, StoresReply } from '@eighth-mile/core';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { useApi } from '@/contexts/api-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
+import { useReloadOnFocus } from '@/hooks/use-reload-on-focus';
 import type { StoresFilter } from '@/lib/map/map-filter';
 import { rankStores, type MapStore } from '@/lib/map/map-stores';
 
@@ -34,13 +34,7 @@ export function useMapStores(area: Area, filter: StoresFilter, openOnly: boolean
     // Ask's answers are never reused, and the map of one must agree with it.
     ...(filter.q !== undefined && { staleTime: 0 }),
   });
-  // A tab stays mounted, so coming back to it is the moment to catch up with deals that have begun since.
-  const client = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      client.refetchQueries({ queryKey: ['stores'], type: 'active', stale: true }, { cancelRefetch: false });
-    }, [client]),
-  );
+  useReloadOnFocus('stores');
 
   const areaKey = JSON.stringify(area);
   const [last, setLast] = useState<{ reply: StoresReply; areaKey: string } | null>(null);

@@ -16,6 +16,9 @@ export interface PagedQuery<Page> {
   refetch(): Promise<void>;
 }
 
+/** A reload asks for its pages back to back, and a longer run of them could meet the server's rate limit. */
+export const MOST_PAGES_RELOADED = 8;
+
 const isStaleCursor = (error: unknown): boolean => error instanceof ApiError && error.code === 'stale_cursor';
 
 export function usePagedQuery<Page extends { nextCursor: string | null }>(
@@ -24,25 +27,31 @@ export function usePagedQuery<Page extends { nextCursor: string | null }>(
 ): PagedQuery<Page> {
   const client = useQueryClient();
   const [pulled, setPulled] = useState(false);
+  function isReloading(): boolean {
+    const state = client.getQueryState(queryKey);
+    return state !== undefined && state.fetchStatus !== 'idle' && !state.fetchMeta?.fetchMore;
+  }
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     // Not undefined, which the saved cache would give back as null.
     initialPageParam: null as string | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    getNextPageParam: ({ nextCursor }, { length }) =>
+      length >= MOST_PAGES_RELOADED && isReloading() ? null : nextCursor,
   });
+  const hasMore = Boolean(query.data?.pages.at(-1)?.nextCursor);
 
   return {
     pages: query.data?.pages,
     error: query.error,
-    hasMore: query.hasNextPage,
+    hasMore,
     loadingMore: query.isFetchingNextPage,
     refreshFailed: query.data !== undefined && query.isError && !isStaleCursor(query.error),
     refreshing: pulled && query.isFetching,
     async loadMore() {
-      if (!query.hasNextPage || query.fetchStatus !== 'idle') return;
+      if (!hasMore || query.fetchStatus !== 'idle') return;
       const { error } = await query.fetchNextPage();
-      // Every loaded page is fetched again, so that the shopper keeps their place in the changed list.
+      // The loaded pages are fetched again, so that the shopper keeps their place in the changed list.
       if (isStaleCursor(error)) await query.refetch();
     },
     async refetch() {
