@@ -203,10 +203,15 @@ test('the sheet keeps its pin in view, drags, outlasts Item detail, and closes o
       await sheet(page).waitFor({ state: 'detached' });
       assert.match(page.url(), /\/map$/);
 
+      const entry = await page.evaluate('navigation.currentEntry.index');
       await pin.press('Enter');
+      await atRest(sheet(page));
+      await sheet(page).getByTestId('item-card').getByRole('button').first().click();
+      await button(page, 'Back').click();
+      await page.waitForURL(/\/map$/);
       await button(page, 'Close').click();
       await sheet(page).waitFor({ state: 'detached' });
-      await page.waitForFunction('!history.state.closable');
+      await page.waitForFunction(`navigation.currentEntry.index === ${entry}`);
       await page.goBack();
       await page.getByRole('tab', { name: 'Ask', selected: true }).waitFor();
     },
