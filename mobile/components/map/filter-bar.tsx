@@ -1,8 +1,8 @@
 import { CATEGORIES, CATEGORY_LABELS } from '@eighth-mile/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/chip-row';
+import { Chip, ChipRow, ScrollingRow } from '@/components/ui/chip-row';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -60,19 +60,17 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
         value={category}
         onChange={(chosen) => onChange({ ...filter, category: chosen })}
       />
-      <ScrollView key={category} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-        <View style={styles.row}>
-          <SizePicker filter={filter} onChange={onChange} />
-          {category === 'flower' && (
-            <Chip
-              role="checkbox"
-              label="No shake"
-              selected={noShake}
-              onPress={() => onChange({ ...filter, noShake: !noShake })}
-            />
-          )}
-        </View>
-      </ScrollView>
+      <ScrollingRow key={category}>
+        <SizePicker filter={filter} onChange={onChange} />
+        {category === 'flower' && (
+          <Chip
+            role="checkbox"
+            label="No shake"
+            selected={noShake}
+            onPress={() => onChange({ ...filter, noShake: !noShake })}
+          />
+        )}
+      </ScrollingRow>
     </>
   );
 }
@@ -105,7 +103,6 @@ export function QuestionBar({
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.page },
   sizes: { flexDirection: 'row' },
   track: {

@@ -27,7 +27,7 @@ test('opens on eighths of flower, fitted to the radius, with the map’s own ext
   expect(screen.getByTestId('map-radius').props.radius).toBeCloseTo(16_093, 0);
   const { props } = screen.getByTestId('map');
   // Twenty miles are 0.39 degrees of longitude here.
-  expect(props.initialRegion.longitudeDelta).toBeCloseTo(0.39 * (390 / (390 - 68)), 2);
+  expect(props.initialRegion.longitudeDelta).toBeCloseTo(0.39 * (390 / (390 - 60)), 2);
   expect(props).toMatchObject({
     showsUserLocation: false,
     toolbarEnabled: false,

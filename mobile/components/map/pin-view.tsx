@@ -22,10 +22,9 @@ export const boxOf = ({ price }: Pick<PinFace, 'price'>): Size => (price === nul
 /** A pill lies over a dot's touch target. */
 export const layerOf = ({ price }: Pick<PinFace, 'price'>): number => (price === null ? 1 : 2);
 
-function inkOf({ rank, closed, selected }: Props): string {
+function inkOf({ rank, selected }: Props): string {
   if (selected) return colors.text;
   if (rank === 'best') return colors.ground;
-  if (closed) return colors.muted;
   return colors[rank ? RANK_LOOKS[rank].tone : 'text'];
 }
 
@@ -120,10 +119,10 @@ const styles = StyleSheet.create({
   pillBox: { ...PILL_BOX, alignItems: 'center', justifyContent: 'flex-end' },
   pill: {
     ...centred,
-    minWidth: 54,
-    maxWidth: PILL_BOX.width - 2,
+    minWidth: 52,
+    maxWidth: PILL_BOX.width,
     height: 35,
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     borderRadius: 13,
     borderWidth: 1,
     borderColor: mapColors.pillEdge,
@@ -133,7 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mint,
     borderColor: colors.text,
     borderWidth: 1.5,
-    minWidth: 62,
+    minWidth: PILL_BOX.width,
   },
   cheap: { backgroundColor: mapColors.cheapPill, borderColor: `${colors.mint}B3` },
   middling: {},
@@ -146,7 +145,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'solid',
   },
-  price: { fontFamily: fonts.heavy, fontSize: 14, lineHeight: 16, letterSpacing: -0.4 },
+  price: { paddingHorizontal: 2, fontFamily: fonts.heavy, fontSize: 14, lineHeight: 16, letterSpacing: -0.4 },
   longPrice: { fontSize: 12 },
   sizeLine: { flexDirection: 'row', alignItems: 'center', gap: 1, maxWidth: '100%' },
   small: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },

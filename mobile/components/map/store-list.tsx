@@ -29,15 +29,19 @@ export function StoreList({ ranked, onSelect }: Props): ReactElement {
       keyExtractor={({ store }) => store.id}
       renderItem={({ item }) => <StoreRow entry={item} now={now} onPress={onSelect} />}
       ListHeaderComponent={
-        <Segmented label="Sort stores" choices={ORDERS} value={order} onChange={setOrder} />
+        <>
+          <Segmented label="Sort stores" choices={ORDERS} value={order} onChange={setOrder} />
+          <PriceNote />
+        </>
       }
-      ListFooterComponent={PriceNote}
+      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: space.sm },
   list: {
     gap: space.cardGap,
     padding: space.page,

@@ -1,6 +1,6 @@
 import { CATEGORIES, CATEGORY_LABELS, type Category } from '@eighth-mile/core';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 import { tickSelection } from '@/services/haptics';
@@ -50,20 +50,26 @@ export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps): R
 }
 
 /** Scrolls from edge to edge of the screen, so it brings its own page margin. */
-export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactElement {
+export function ScrollingRow(props: Omit<ViewProps, 'style'>): ReactElement {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
-        {choices.map((choice) => (
-          <Chip
-            key={choice.label}
-            label={choice.label}
-            selected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
-      </View>
+      <View {...props} style={styles.row} />
     </ScrollView>
+  );
+}
+
+export function ChipRow<Value>({ label, choices, value, onChange }: ChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollingRow role="radiogroup" aria-label={label}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          label={choice.label}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </ScrollingRow>
   );
 }
 

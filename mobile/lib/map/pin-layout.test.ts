@@ -95,7 +95,8 @@ test('tapping a merged pin zooms in until it splits with its stores in view, unl
 test.each(RADII_MI)('the opening view holds %d miles, with room for a pill on the edge', (radiusMi) => {
   const camera = fitArea({ ...DOWNTOWN, radiusMi }, VIEW, PILL_BOX);
   const { x, y } = project(camera);
-  const half = (VIEW.width - PILL_BOX.width) / 2 / worldWidth(camera.zoom);
+  const room = Math.min(VIEW.width - PILL_BOX.width, VIEW.height - PILL_BOX.height);
+  const half = room / 2 / worldWidth(camera.zoom);
   expect(distanceMi(DOWNTOWN, unproject({ x: x + half, y })) / radiusMi).toBeCloseTo(1, 2);
 });
 

@@ -2,13 +2,14 @@ import { fitPlaces, MAX_ZOOM, positionInView, worldWidth, type Camera, type Size
 import type { MapStore } from './map-stores';
 
 /** All that a pill draws, its badges included, lies in this box around its store. */
-export const PILL_BOX: Size = { width: 68, height: 44 };
+export const PILL_BOX: Size = { width: 60, height: 44 };
 /** The part of a dot's touch target that no pill may cover. */
 export const DOT_BOX: Size = { width: 24, height: 24 };
 /** Room for a map that rounds each pin to a whole pixel. */
 const GAP = 2;
 const DOT_SPACING = 36;
-const ZOOM_STEP = 0.25;
+/** Fine, since rounding the zoom down merges pins that had room. */
+const ZOOM_STEP = 1 / 32;
 
 export interface Pin {
   /** The cheapest of its stores. The pin stands on it and shows its price. */
