@@ -46,7 +46,8 @@ export function attributesOf(menuName: string, { category, grade, traits, cbdOnl
     grade,
     category === 'flower' && grade === 'shake' && traits.includes('infused') && 'infused',
     cbdOnly ? 'cbd' : isBlend && 'blend',
-    category === 'concentrate' && extract === 'rosin' && extract,
+    (category === 'concentrate' || category === 'edible') && extract === 'rosin' && extract,
+    category === 'vape' && /\bliquid diamonds?\b/.test(name) && 'diamond',
   ];
   return {
     kind: kind.filter(Boolean).join(' '),

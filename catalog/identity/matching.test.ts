@@ -87,6 +87,8 @@ const DIFFERENT: Case[] = [
   ['live and cured', dab('Suds Live Resin'), dab('Suds Cured Resin')],
   ['two textures', dab('Suds Live Resin Badder'), dab('Suds Live Resin Sugar')],
   ['live resin and plain oil', vape('Suds Live Resin Cart'), vape('Suds Cart')],
+  ['liquid diamonds and plain oil', vape('Suds Liquid Diamond Cart'), vape('Suds Cart')],
+  ['rosin gummies and plain', edible('Plum Rosin Gummies'), edible('Plum Gummies')],
   ['two numbers', flower('Gelato 33'), flower('Gelato 41')],
   ['a number and none', flower('Gelato 33'), flower('Gelato')],
   ['cartridge and disposable', vape('Suds Cart'), vape('Suds Disposable')],
