@@ -59,6 +59,7 @@ test('a typo is forgiven only for a word that no listing has', () => {
   shop.apply('a', NOW, [item('Blue Dream', 20), item('Gelato 33', 10)]);
   shop.apply('far', NOW, [item('Blue Cream', 20)]);
   assert.deepEqual(shop.brief('blue dreem', NOW), ['a Blue Dream 2000']);
+  assert.deepEqual(shop.brief('bluedream', NOW), ['a Blue Dream 2000']);
   assert.deepEqual(shop.brief('blue cream', NOW), []);
   assert.deepEqual(shop.brief('gelato 31', NOW), []);
   assert.deepEqual(shop.brief('quixotry', NOW), []);

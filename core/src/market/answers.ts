@@ -75,10 +75,7 @@ function understand(market: MarketView, text: string): Question {
 }
 
 function filterFor(market: MarketView, question: Question): Filter {
-  return filterOf(
-    question,
-    question.words.map((word) => spellingsOf(word, market.lexicon)),
-  );
+  return filterOf(question, spellingsOf(question.words, market.lexicon));
 }
 
 function wantsStore({ stores, openNow }: Question, shelf: Shelf, now: Instant): boolean {
