@@ -1,4 +1,5 @@
 export * from './api';
+export * from './deal-wording';
 export * from './freshness';
 export * from './geo/distance';
 export * from './geo/outline';

@@ -1,9 +1,8 @@
-import type { Deal, Instant } from '@eighth-mile/core';
+import { describeDealTime, storeWordsOf, type Deal, type Instant } from '@eighth-mile/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { describeDealTime, storeWordsOf } from '@/lib/deal-wording';
 
 interface Props {
   deal: Deal;

@@ -1,14 +1,13 @@
 import {
   formatClock,
   formatShortMoney,
+  startOfUpcoming,
   type Cents,
   type Deal,
   type Instant,
   type Listing,
   type PricedItem,
 } from '@eighth-mile/core';
-
-import { startOfUpcoming } from './deal-wording';
 
 /** The large price on a card. */
 export interface ShownPrice {

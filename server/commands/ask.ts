@@ -1,10 +1,12 @@
 import {
+  describeDealTime,
   describeParsed,
   formatChecked,
   formatMiles,
   formatMoney,
   isStale,
   MAX_RADIUS_MI,
+  storeWordsOf,
   withTax,
   type AskReply,
   type Instant,
@@ -24,7 +26,8 @@ function printMatch({ listing, product, store, distanceMi, deal }: Match, now: I
   print('');
   print([price, listing.size, product.name, product.brand, grade].filter(Boolean).join(' · '));
   print(`  ${store.name} · ${formatMiles(distanceMi)} · ${checked}`);
-  if (deal) print(`  ${[deal.description, deal.summary].filter(Boolean).join(' · ')}`);
+  if (deal)
+    print(`  ${[deal.summary, describeDealTime(deal, now), storeWordsOf(deal)].filter(Boolean).join(' · ')}`);
   print(`  ${listing.itemUrl}`);
 }
 

@@ -1,4 +1,4 @@
-import { dayOf, formatClock, type Instant } from '@eighth-mile/core';
+import { dayOf, formatClock, formatDate, type Instant } from '@eighth-mile/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { CardSkeletons } from '@/components/card-skeletons';
 import { Text } from '@/components/ui/text';
 import { colors, radius, space } from '@/constants/theme';
 import type { Query } from '@/lib/chat';
-import { formatDate } from '@/lib/deal-wording';
 
 import { Answer } from './answer';
 import { FailedAnswer } from './failed-answer';

@@ -1,6 +1,7 @@
 import {
   dateOfDay,
   dayOfDate,
+  formatDate,
   formatMoney,
   instantOf,
   type Day,
@@ -9,7 +10,6 @@ import {
   type PricedItem,
 } from '@eighth-mile/core';
 
-import { formatDate } from '../deal-wording';
 import type { PriceSeries } from './price-chart';
 
 const yearOf = (day: Day): string => dateOfDay(day).slice(0, 4);

@@ -1,4 +1,5 @@
-import { DAY_MS, dayOf, formatClock, minuteOf, type Day, type Deal, type Instant } from '@eighth-mile/core';
+import type { Deal } from './model';
+import { DAY_MS, dayOf, formatClock, minuteOf, type Day, type Instant } from './time';
 
 function formatDay(day: Day, parts: Intl.DateTimeFormatOptions): string {
   return new Date(day * DAY_MS).toLocaleDateString('en-US', { ...parts, timeZone: 'UTC' });
@@ -35,6 +36,7 @@ export function describeDealTime(deal: Deal, now: Instant): string | null {
 
 /** Null where the description is ours (a plain markdown's), or only repeats the summary. */
 export function storeWordsOf({ id, listingId, description, summary }: Deal): string | null {
-  const addsNothing = id === `${listingId}-sale` || description.toLowerCase() === summary?.toLowerCase();
+  const addsNothing =
+    id === `${listingId}-sale` || description.toLowerCase() === summary?.split(' · ')[0]?.toLowerCase();
   return addsNothing ? null : description;
 }

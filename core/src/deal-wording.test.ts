@@ -1,12 +1,13 @@
-import { fromIso, toIso, type Deal } from '@eighth-mile/core';
-
-import { NOW } from '@/testing/market';
-
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 import { describeDealTime } from './deal-wording';
+import type { Deal } from './model';
+import { fromIso, toIso } from './time';
 
+const NOW = fromIso('2027-01-06T10:00')!;
 const at = (time: string | null) => time && toIso(fromIso(`2027-01-${time}`)!);
 
-test.each([
+for (const [start, end, words] of [
   [null, null, null],
   ['06T09:00', '06T11:00', 'ends 11 AM'],
   ['06T16:20', '06T18:00', '4:20 PM to 6 PM'],
@@ -16,6 +17,8 @@ test.each([
   [null, '11T00:00', 'ends Sun'],
   [null, '09T17:00', 'ends 5 PM Sat'],
   [null, '14T00:00', 'ends Jan 13'],
-])('on Wednesday the 6th at 10 AM, a deal from %s to %s reads: %s', (start, end, words) => {
-  expect(describeDealTime({ startsAt: at(start), endsAt: at(end) } as Deal, NOW)).toBe(words);
-});
+]) {
+  test(`on Wednesday the 6th at 10 AM, a deal from ${start} to ${end} reads: ${words}`, () => {
+    assert.equal(describeDealTime({ startsAt: at(start), endsAt: at(end) } as Deal, NOW), words);
+  });
+}
