@@ -4,6 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { StatusBanners } from '@/components/ui/banners';
+import { PriceNote } from '@/components/ui/price-note';
 import { colors } from '@/constants/theme';
 import { useMapCamera } from '@/hooks/use-map-camera';
 import { useMapStores } from '@/hooks/use-map-stores';
@@ -110,6 +111,9 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
           )}
           {slow && stores.status === 'loading' && <View style={styles.veil} />}
         </View>
+        <View style={styles.foot}>
+          <PriceNote />
+        </View>
         {selected.length > 0 && (
           <StoreSheet
             selected={selected}
@@ -128,6 +132,7 @@ export function MapExplorer({ area, filter, onFilter, question, onDismissQuestio
 const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
   stage: { borderTopWidth: 1, borderTopColor: colors.border },
+  foot: { paddingVertical: 2, borderTopWidth: 1, borderTopColor: colors.border },
   // Above the List button.
   floating: { position: 'absolute', left: 0, right: 0, bottom: 52, pointerEvents: 'box-none' },
   veil: { ...StyleSheet.absoluteFill, backgroundColor: `${colors.ground}80`, pointerEvents: 'none' },

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { PriceNote } from '@/components/ui/price-note';
 import { Segmented } from '@/components/ui/segmented';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { useNow } from '@/hooks/use-now';
@@ -29,19 +28,14 @@ export function StoreList({ ranked, onSelect }: Props): ReactElement {
       keyExtractor={({ store }) => store.id}
       renderItem={({ item }) => <StoreRow entry={item} now={now} onPress={onSelect} />}
       ListHeaderComponent={
-        <>
-          <Segmented label="Sort stores" choices={ORDERS} value={order} onChange={setOrder} />
-          <PriceNote />
-        </>
+        <Segmented label="Sort stores" choices={ORDERS} value={order} onChange={setOrder} />
       }
-      ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm },
   list: {
     gap: space.cardGap,
     padding: space.page,

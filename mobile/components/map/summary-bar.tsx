@@ -59,9 +59,6 @@ function Summary({ stores: { status, ranked }, onSelect }: Pick<Props, 'stores' 
               </Text>
             </View>
           ))}
-        <Text variant="small" tone="muted">
-          Pre-tax
-        </Text>
       </View>
     </Pressable>
   );
