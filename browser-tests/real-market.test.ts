@@ -42,7 +42,7 @@ test(
       await page.getByRole('tab', { name: 'Deals' }).click();
       assertRising((await dealCards(page)).map((card) => dollars(priceOn(card))));
       await page.getByRole('radio', { name: 'Top discount' }).click();
-      assertRising((await dealCards(page)).map((card) => -Number(/(\d+)% off/.exec(card)?.[1])));
+      assertRising((await dealCards(page)).map((card) => -Number(/save (\d+)%/.exec(card)?.[1])));
 
       const filtered = page.waitForResponse(/category=edible/);
       await page.getByRole('radio', { name: 'Edible' }).click();
