@@ -97,7 +97,7 @@ export function loadStoreOffers(db: Catalog, storeId: string): SeenOffer[] {
     .map((row) => ({ offer: JSON.parse(row.offer) as MenuOffer, checkedAt: row.checked_at }));
 }
 
-export function loadActiveListings(db: Catalog, storeId: string): StockedListing[] {
+function loadActiveListings(db: Catalog, storeId: string): StockedListing[] {
   const select = db.prepare<[string], ListingRow>(`${SELECT_LISTINGS} WHERE store_id = ? AND active`).raw();
   return select.all(storeId).map((row) => new StoredListing(storeId, row));
 }
@@ -116,16 +116,20 @@ export function loadStock(db: Catalog, storeId: string): StoreStock {
   })();
 }
 
-/** Whether or not it is still on the menu. A listing's id is its store's id and its row number. */
-export function loadListing(
-  db: Catalog,
-  listingId: string,
-): { storeId: string; record: StockedListing } | undefined {
-  const [, storeId, number] = /^(.+)-([1-9]\d{0,14})$/.exec(listingId) ?? [];
+/** A listing's id is its store's id and its row number. */
+const LISTING_ID = /^(.+)-([1-9]\d{0,14})$/;
+
+export function storeIdOf(listingId: string): string {
+  return LISTING_ID.exec(listingId)?.[1] ?? '';
+}
+
+/** Whether or not it is still on the menu. */
+export function loadListing(db: Catalog, listingId: string): StockedListing | undefined {
+  const [, storeId, number] = LISTING_ID.exec(listingId) ?? [];
   if (storeId === undefined) return undefined;
   const select = db
     .prepare<[number, string], ListingRow>(`${SELECT_LISTINGS} WHERE id = ? AND store_id = ?`)
     .raw();
   const row = select.get(Number(number), storeId);
-  return row && { storeId, record: new StoredListing(storeId, row) };
+  return row && new StoredListing(storeId, row);
 }

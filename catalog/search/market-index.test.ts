@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import { Answers, HOUR_MS, RANKED_FOR_MS, seededRandom } from '@eighth-mile/core';
 import { buildSampleMarket } from '../../collector/sample';
 import { openCatalog } from '../database';
+import { removeStore, saveStores } from '../stores';
 import { differences, listingNames, plainAnswersAt, randomTrial } from '../testing/compare';
 import { scratchFile } from '../testing/scratch';
-import { DOWNTOWN, item, jan, openShop } from '../testing/shop';
+import { DOWNTOWN, item, jan, openShop, store } from '../testing/shop';
 import { MarketIndex } from './market-index';
+import { STORES_PER_SEGMENT } from './postings';
 
 test('the index answers as plain filtering and sorting does, across midnight, happy hours and the seven-day limit', () => {
   const file = scratchFile('sample.db');
@@ -40,6 +42,39 @@ test('the index answers as plain filtering and sorting does, across midnight, ha
       [],
       new Date(now).toISOString(),
     );
+  }
+});
+
+test('so it does over several segments full of ties, while stores change, come and go', () => {
+  const random = seededRandom(3);
+  const stores = Array.from({ length: 2 * STORES_PER_SEGMENT + 9 }, (_, at) => store(`s${at}`, at % 7));
+  const shop = openShop(stores);
+  const names = ['Blue Dream', 'Blue Cream', 'Lemon Dream', 'Lemon Cherry', 'Cherry Kush', 'Lemon Shake'];
+  const restock = (id: string, now: number) =>
+    shop.apply(
+      id,
+      now,
+      Array.from({ length: random.between(1, 8) }, (_, at) =>
+        item(random.pick(names), random.pick([10, 20, 45]), {
+          itemId: String(at),
+          sizeLabel: random.pick(['1g', '3.5g', '28g']),
+          ...random.pick([{}, { was: 50 }, { deal: 'Buy one get one free' }]),
+        }),
+      ),
+    );
+  for (const { id } of stores) restock(id, jan(4));
+
+  const changes = [
+    () => names.push('Papaya Dream') && restock('s1', jan(4, '12:01')),
+    () => restock('s99', jan(4, '12:02')),
+    () => removeStore(shop.db, 's10'),
+    () => (saveStores(shop.db, [store('a', 0)]), restock('a', jan(4, '12:03'))),
+  ];
+  for (const change of changes) {
+    change();
+    const now = jan(4, '13:00');
+    const trials = Array.from({ length: 150 }, () => randomTrial(random, names));
+    assert.deepEqual(differences(trials, shop.answers, plainAnswersAt(shop.db, now), now), []);
   }
 });
 

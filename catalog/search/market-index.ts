@@ -1,7 +1,5 @@
 import {
-  presentCard,
-  presentEntry,
-  remember,
+  retiredEntry,
   type Entry,
   type Feed,
   type Filter,
@@ -10,17 +8,17 @@ import {
   type Lexicon,
   type MarketView,
   type NearCard,
-  type NearShelf,
   type Order,
+  type Reach,
   type Shelf,
 } from '@eighth-mile/core';
 import type { Statement } from 'better-sqlite3';
 import type { Catalog } from '../database';
-import { loadListing, loadStock } from '../stock';
+import { loadListing, loadStock, storeIdOf } from '../stock';
 import { visibleRevisions } from '../stores';
+import { Keys } from './keys';
+import { MarketFeeds } from './market-feeds';
 import { MarketSearch } from './market-search';
-import { mergeFeeds, type FeedReader } from './merge-feeds';
-import { Keys } from './postings';
 import { StoreIndex } from './store-index';
 import { Vocabulary } from './vocabulary';
 
@@ -31,15 +29,14 @@ import { Vocabulary } from './vocabulary';
 export class MarketIndex implements MarketView {
   lexicon: Lexicon;
   shelves: readonly Shelf[] = [];
-  readonly presentEntry = remember(presentEntry);
-  readonly presentCard = remember(presentCard);
 
   private readonly db: Catalog;
   private readonly dataVersion: Statement<[], number>;
   private readonly stores = new Map<string, StoreIndex>();
   private readonly keys = new Keys();
   private readonly vocabulary = new Vocabulary();
-  private search = new MarketSearch([], this.keys);
+  private readonly search = new MarketSearch(this.keys);
+  private feeds = new MarketFeeds([]);
   private valid = { dataVersion: -1, from: 0, until: 0 };
 
   constructor(db: Catalog) {
@@ -53,11 +50,15 @@ export class MarketIndex implements MarketView {
     return this;
   }
 
+  /** Whether the index is whole and its prices are those of `now`, if nobody has written since it was built. */
+  holdsAt(now: Instant): boolean {
+    return this.valid.dataVersion !== -1 && this.valid.from <= now && now < this.valid.until;
+  }
+
   /** Rebuilds at most `most` stores, and says whether that was all. */
   catchUp(now: Instant, most: number): boolean {
     const dataVersion = this.dataVersion.get() ?? -1;
-    if (dataVersion === this.valid.dataVersion && this.valid.from <= now && now < this.valid.until)
-      return true;
+    if (dataVersion === this.valid.dataVersion && this.holdsAt(now)) return true;
 
     const revisions = visibleRevisions(this.db);
     for (const id of this.stores.keys()) if (!revisions.has(id)) this.replace(id, null);
@@ -69,9 +70,10 @@ export class MarketIndex implements MarketView {
       this.replace(id, new StoreIndex(unchanged ? part.stock : loadStock(this.db, id), now, this.keys));
     }
 
-    const parts = [...this.stores.values()];
+    const parts = [...revisions.keys()].flatMap((id) => this.stores.get(id) ?? []);
     this.shelves = parts.map(({ shelf }) => shelf);
-    this.search = new MarketSearch(parts, this.keys);
+    this.search.cover(parts);
+    this.feeds = new MarketFeeds(parts);
     this.lexicon = this.currentLexicon();
     this.valid = {
       dataVersion,
@@ -101,27 +103,23 @@ export class MarketIndex implements MarketView {
     return this.stores.get(storeId)?.shelf;
   }
 
-  top(near: readonly NearShelf[], filter: Filter, order: Order, count: number, perStore: number): Found[] {
-    return this.search.top(near, filter, order, count, perStore);
+  top(reach: Reach, filter: Filter, order: Order, count: number, perStore: number): Found[] {
+    return this.search.top(reach, filter, order, count, perStore);
   }
 
-  cheapest(near: readonly NearShelf[], filter: Filter): (Entry | null)[] {
-    return this.search.cheapest(near, filter);
+  cheapest(reach: Reach, filter: Filter): (Entry | undefined)[] {
+    return this.search.cheapest(reach, filter);
   }
 
-  cards(near: readonly NearShelf[], wanted: Feed, offset: number, count: number): NearCard[] {
-    const readers: FeedReader[] = [];
-    for (const { place, distanceMi } of near) {
-      const feed = this.search.partAt(place).feed(wanted);
-      const rank = feed.ranks[0];
-      if (rank !== undefined) readers.push({ feed, distanceMi, place: 0, rank });
-    }
-    return mergeFeeds(readers, offset, count);
+  cards(reach: Reach, feed: Feed, offset: number, count: number): NearCard[] {
+    return this.feeds.page(reach, feed, offset, count);
   }
 
-  locate(listingId: string): ReturnType<MarketView['locate']> {
-    const listing = loadListing(this.db, listingId);
-    const stock = listing && this.stores.get(listing.storeId)?.stock;
-    return stock && { stock, record: listing.record };
+  entryOf(listingId: string, now: Instant): Entry | undefined {
+    const part = this.stores.get(storeIdOf(listingId));
+    const entry = part?.entryOf(listingId);
+    if (!part || entry) return entry;
+    const record = loadListing(this.db, listingId);
+    return record && retiredEntry(part.stock, record, now);
   }
 }

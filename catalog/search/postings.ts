@@ -1,136 +1,126 @@
-import { compareEntries, startOfSaving, type Entry, type Filter, type Order } from '@eighth-mile/core';
+import { fits, type Entry, type Filter } from '@eighth-mile/core';
+import { addKeysOfMarks, type Keys } from './keys';
+import { ROW, type RankedEntries } from './ranked-entries';
+import { intersection, union } from './rising-lists';
 
-/** Ends every list, and ranks after everything. */
-export const LAST = 2 ** 31 - 1;
+const SLOT_BITS = 6;
+/** More would make a search a little quicker, and a change to one store dearer. */
+export const STORES_PER_SEGMENT = 1 << SLOT_BITS;
 
-// A word has only letters, digits and dots, so these can't be taken for one.
-const kindKey = (category: string | null, size: string | null): string => `${category ?? ''}|${size ?? ''}`;
-const traitKey = (trait: string): string => `#${trait}`;
+/** An entry's number with its store's slot in the low bits, so that a store out of reach costs no further read. */
+export type Posting = number;
+export const slotOf = (posting: Posting): number => posting & (STORES_PER_SEGMENT - 1);
+const numberOf = (posting: Posting): number => posting >> SLOT_BITS;
 
-/** A whole number that never falls along an order, so that most entries are turned down without being looked at. */
-export function roughRank(order: Order, { priceCents, shown }: Entry): number {
-  if (order === 'discount') return -Math.round(10 * (shown?.discountPct ?? -1));
-  if (order === 'price') return Math.min(priceCents, LAST - 1);
-  return Math.min(startOfSaving(shown) > 0 ? LAST : (shown?.priceCents ?? LAST), LAST - 1);
-}
-
-/** What a filter demands, as keys: an entry needs one key from each group. Also where a search stands in each key's list. */
+/** A filter in keys. */
 export interface Search {
-  keys: number[];
-  groupEnds: number[];
-  places: number[];
+  filter: Filter;
+  /** For each word, the keys of its spellings. */
+  words: number[][];
+  size: number | null;
 }
 
-/** A number, from 1, for each word, trait, category and size in the market. */
-export class Keys {
-  private readonly numbers = new Map<string, number>();
+export function searchFor(filter: Filter, keys: Keys): Search {
+  return {
+    filter,
+    words: filter.spellings.map((spellings) => spellings.map((word) => keys.find('words', word))),
+    size: filter.size === null ? null : keys.find('sizes', filter.size),
+  };
+}
 
-  private numberOf(key: string): number {
-    let number = this.numbers.get(key);
-    if (number === undefined) this.numbers.set(key, (number = this.numbers.size + 1));
-    return number;
-  }
+/** Every store's entries as postings that number them within their store, best first. Ties keep their order. */
+function byMerit(stores: readonly RankedEntries[]): Posting[] {
+  const postings: Posting[] = [];
+  stores.forEach(({ entries }, slot) =>
+    entries.forEach((_, own) => postings.push((own << SLOT_BITS) | slot)),
+  );
+  const rows = stores.map((store) => store.rows);
+  return postings.sort((a, b) =>
+    Math.sign(
+      (rows[slotOf(a)]?.[numberOf(a) * ROW.length + ROW.merit] ?? 0) -
+        (rows[slotOf(b)]?.[numberOf(b) * ROW.length + ROW.merit] ?? 0),
+    ),
+  );
+}
 
-  of({ record: { facts, words } }: Entry): number[] {
-    const { category, size, traits } = facts;
-    const keys = [...words, ...traits.map(traitKey), kindKey(category, null), kindKey(category, size)];
-    if (category !== 'other') keys.push(kindKey(null, null), kindKey(null, size));
-    return keys.map((key) => this.numberOf(key));
-  }
-
-  searchFor({ spellings, category, size, traits }: Filter): Search {
-    const search: Search = { keys: [], groupEnds: [], places: [] };
-    for (const group of [
-      ...spellings,
-      ...traits.map((trait) => [traitKey(trait)]),
-      [kindKey(category, size)],
-    ]) {
-      for (const key of group) search.keys.push(this.numbers.get(key) ?? LAST);
-      search.groupEnds.push(search.keys.length);
+/** Where each key's list starts, if all are laid end to end. */
+function listStarts(stores: readonly RankedEntries[], keyCount: number): Int32Array {
+  const starts = new Int32Array(keyCount + 1);
+  for (const { keys } of stores) {
+    for (let at = 0; at < keys.length; at++) {
+      const next = (keys[at] ?? 0) + 1;
+      starts[next] = (starts[next] ?? 0) + 1;
     }
-    return search;
   }
+  for (let key = 1; key <= keyCount; key++) starts[key] = (starts[key] ?? 0) + (starts[key - 1] ?? 0);
+  return starts;
 }
 
-/**
- * One store's entries, numbered best first, with the rising numbers of those under each key.
- * Searching is bound by memory reads, so it is all one array: each entry's rough rank, then a hash table of
- * [key, where its list starts], then the lists.
- */
+const NO_POSTINGS = new Int32Array(0);
+
+/** Several stores' entries, numbered best first, with the rising list of those under each key. */
 export class Postings {
-  readonly entries: readonly Entry[];
-  private readonly data: Int32Array;
-  private readonly tableAt: number;
-  private readonly slots: number;
+  private readonly entries: (Entry | undefined)[];
+  private readonly rows: Float64Array;
+  private readonly starts: Int32Array;
+  private readonly lists: Int32Array;
 
-  constructor(entries: Entry[], order: Order, keys: Keys) {
-    this.entries = entries.sort((a, b) => compareEntries(order, a, b));
-    const lists = new Map<number, number[]>();
-    let numbers = 0;
-    entries.forEach((entry, number) => {
-      for (const key of keys.of(entry)) {
-        const list = lists.get(key);
-        if (list) list.push(number);
-        else lists.set(key, [number]);
-        numbers++;
+  constructor(stores: readonly RankedEntries[], keyCount: number) {
+    const merged = byMerit(stores);
+    const starts = (this.starts = listStarts(stores, keyCount));
+    const lists = (this.lists = new Int32Array(starts[keyCount] ?? 0));
+    const rows = (this.rows = new Float64Array(merged.length * ROW.length));
+    const ends = starts.slice();
+    this.entries = merged.map((source, number) => {
+      const store = stores[slotOf(source)];
+      const own = numberOf(source);
+      if (!store) return undefined;
+      for (let cell = 0; cell < ROW.length; cell++)
+        rows[number * ROW.length + cell] = store.rows[own * ROW.length + cell] ?? 0;
+      for (let at = store.keyStarts[own] ?? 0; at < (store.keyStarts[own + 1] ?? 0); at++) {
+        const key = store.keys[at] ?? 0;
+        const end = ends[key] ?? 0;
+        lists[end] = (number << SLOT_BITS) | slotOf(source);
+        ends[key] = end + 1;
       }
+      return store.entries[own];
     });
+  }
 
-    this.tableAt = entries.length;
-    this.slots = 2 * lists.size + 1;
-    let end = this.tableAt + 2 * this.slots;
-    this.data = new Int32Array(end + numbers + lists.size + 1).fill(LAST, end);
-    entries.forEach((entry, number) => (this.data[number] = roughRank(order, entry)));
-    for (const [key, list] of lists) {
-      this.data.set([key, end], this.slotOf(key));
-      this.data.set(list, end);
-      end += list.length + 1;
+  private listOf(key: number): Int32Array {
+    // A key may be newer than these lists.
+    return key + 1 < this.starts.length
+      ? this.lists.subarray(this.starts[key], this.starts[key + 1])
+      : NO_POSTINGS;
+  }
+
+  /** Best first: all that match the search, and others that `admits` turns down. */
+  candidates({ filter, words, size }: Search): Int32Array {
+    if (words.length === 0) {
+      const lists = addKeysOfMarks(filter.needed, size === null ? [] : [size]).map((key) => this.listOf(key));
+      return lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest));
     }
+    return words
+      .map((keys) => (keys.length === 0 ? NO_POSTINGS : keys.map((key) => this.listOf(key)).reduce(union)))
+      .reduce(intersection);
   }
 
-  /** Where the key is in the table, or else the empty slot where it would go. */
-  private slotOf(key: number): number {
-    for (let slot = (Math.imul(key, 0x9e3779b1) >>> 1) % this.slots; ; slot = (slot + 1) % this.slots) {
-      const at = this.tableAt + 2 * slot;
-      if (this.data[at] === key || this.data[at] === 0) return at;
-    }
+  admits({ filter, size }: Search, posting: Posting): boolean {
+    const { rows } = this;
+    const row = numberOf(posting) * ROW.length;
+    return (
+      (size === null || rows[row + ROW.size] === size) &&
+      fits(filter, rows[row + ROW.marks] ?? 0, rows[row + ROW.price] ?? 0)
+    );
   }
 
-  /** Where the key's list starts. An unknown key's is the empty list at the very end. */
-  private listOf(key: number): number {
-    return this.data[this.slotOf(key) + 1] || this.data.length - 1;
+  meritOf(posting: Posting): number {
+    return this.rows[numberOf(posting) * ROW.length + ROW.merit] ?? 0;
   }
 
-  /** The rough rank of the first entry under the key, or `LAST` if there is none. */
-  bestRank(key: number): number {
-    const first = this.data[this.listOf(key)] ?? LAST;
-    return first === LAST ? LAST : (this.data[first] ?? LAST);
-  }
-
-  /** Puts the search at the start of this store's lists. */
-  begin({ keys, places }: Search): void {
-    for (let at = 0; at < keys.length; at++) places[at] = this.listOf(keys[at] ?? LAST);
-  }
-
-  /** The first number from `from` on that has the keys and a rough rank of at most `worstRank`, or -1. */
-  next({ groupEnds, places }: Search, from: number, worstRank: number): number {
-    const { data } = this;
-    // Each group in turn raises the number to its next member, until none does.
-    for (let number = from, before = -1; ;) {
-      if (number === before) return number;
-      before = number;
-      let list = 0;
-      for (const groupEnd of groupEnds) {
-        let least = LAST;
-        for (; list < groupEnd; list++) {
-          let place = places[list] ?? 0;
-          while ((data[place] ?? LAST) < number) place++;
-          places[list] = place;
-          least = Math.min(least, data[place] ?? LAST);
-        }
-        if (least === LAST || (data[least] ?? LAST) > worstRank) return -1;
-        number = least;
-      }
-    }
+  entryOf(posting: Posting): Entry {
+    const entry = this.entries[numberOf(posting)];
+    if (!entry) throw new RangeError(`The index has no entry ${numberOf(posting)}`);
+    return entry;
   }
 }

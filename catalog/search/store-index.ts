@@ -5,14 +5,15 @@ import {
   shelve,
   withDeal,
   type Card,
-  type DealNeed,
+  type Entry,
   type Feed,
   type Instant,
-  type Order,
   type Shelf,
   type StoreStock,
 } from '@eighth-mile/core';
-import { Postings, type Keys } from './postings';
+import { ByOrder } from './by-order';
+import type { Keys } from './keys';
+import { rankEntries, type RankedEntries } from './ranked-entries';
 
 export interface RankedCards {
   cards: Card[];
@@ -24,9 +25,8 @@ export interface RankedCards {
 export class StoreIndex {
   readonly stock: StoreStock;
   readonly shelf: Shelf;
-  private readonly keys: Keys;
-  private readonly byPrice: Postings;
-  private readonly otherOrders = new Map<Order, Map<DealNeed | null, Postings>>();
+  readonly ranked: ByOrder<RankedEntries>;
+  private byId: Map<string, Entry> | undefined;
   private readonly feeds = {
     price: new Map<Feed['category'], RankedCards>(),
     discount: new Map<Feed['category'], RankedCards>(),
@@ -34,29 +34,27 @@ export class StoreIndex {
 
   constructor(stock: StoreStock, now: Instant, keys: Keys) {
     this.stock = stock;
-    this.keys = keys;
     this.shelf = shelve(stock, now);
-    this.byPrice = this.sorted('price', null);
-  }
-
-  private sorted(order: Order, need: DealNeed | null): Postings {
-    const entries = this.shelf.entries.flatMap((entry) => (entry.rankable && withDeal(entry, need)) || []);
-    return new Postings(entries, order, this.keys);
+    this.ranked = new ByOrder((order, need) => {
+      const entries = this.shelf.entries.map((entry) => (entry.rankable ? withDeal(entry, need) : null));
+      return rankEntries(
+        entries.filter((entry) => entry !== null),
+        order,
+        keys,
+      );
+    });
   }
 
   words(): Set<string> {
     const words = new Set<string>();
-    for (const { record } of this.byPrice.entries) for (const word of record.words) words.add(word);
+    for (const { record } of this.ranked.get('price', null).entries)
+      for (const word of record.words) words.add(word);
     return words;
   }
 
-  postings(order: Order, need: DealNeed | null): Postings {
-    if (order === 'price' && need === null) return this.byPrice;
-    let byNeed = this.otherOrders.get(order);
-    if (!byNeed) this.otherOrders.set(order, (byNeed = new Map()));
-    let postings = byNeed.get(need);
-    if (!postings) byNeed.set(need, (postings = this.sorted(order, need)));
-    return postings;
+  entryOf(listingId: string): Entry | undefined {
+    this.byId ??= new Map(this.shelf.entries.map((entry) => [entry.record.id, entry]));
+    return this.byId.get(listingId);
   }
 
   feed({ category, sort }: Feed): RankedCards {

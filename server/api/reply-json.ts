@@ -1,63 +1,97 @@
-import { remember, type AskReply, type DealParts, type Match, type StorePart } from '@eighth-mile/core';
+import {
+  presentCard,
+  presentEntry,
+  toParsed,
+  type Card,
+  type Entry,
+  type Found,
+  type FoundCards,
+  type FoundListing,
+  type FoundMatches,
+  type FoundPin,
+  type FoundStore,
+  type Shelf,
+} from '@eighth-mile/core';
+import { JsonWriter } from './json-writer';
 
 // Writing JSON costs more than finding the answer, so each part that the index keeps is written once.
-// Each reply here must agree with JSON.stringify of core's.
+// Each reply here must agree with that of core's `Answers`. It is left open, for the sample mark.
 
-/** A JSON object in pieces, without its closing brace. Only ASCII may be left as a string. */
-export type OpenJson = (Buffer | string)[];
+const MOST_BYTES_KEPT = 16 << 20;
 
-const whole = remember((part: object) => Buffer.from(JSON.stringify(part)));
-const unclosed = (part: object): Buffer => Buffer.from(JSON.stringify(part).slice(0, -1));
-const upToDistance = remember((part: object) =>
-  Buffer.from(`${JSON.stringify(part).slice(0, -1)},"distanceMi":`),
-);
+/** An object's JSON without its braces. */
+const membersOf = (value: object): string => JSON.stringify(value).slice(1, -1);
 
-function matchJson({ listing, product, store, distanceMi, lowestEver, deal }: Match): OpenJson {
-  const rest = `,"distanceMi":${distanceMi},"lowestEver":${lowestEver},"deal":`;
-  return [
-    '{"listing":',
-    whole(listing),
-    ',"product":',
-    whole(product),
-    ',"store":',
-    whole(store),
-    rest,
-    deal ? whole(deal) : 'null',
-    '}',
-  ];
+/** Starts afresh when it has written too much, since a client may ask for every part there is. */
+function writtenOnce<Part extends object>(present: (part: Part) => object): (part: Part) => Buffer {
+  let known = new WeakMap<Part, Buffer>();
+  let kept = 0;
+  return (part) => {
+    let members = known.get(part);
+    if (members !== undefined) return members;
+    if (kept > MOST_BYTES_KEPT) [known, kept] = [new WeakMap(), 0];
+    known.set(part, (members = Buffer.from(membersOf(present(part)))));
+    kept += members.length;
+    return members;
+  };
 }
 
-export function askJson({ parsed, results, nextStore }: AskReply): OpenJson {
-  const json: OpenJson = [unclosed({ parsed }), ',"results":['];
-  results.forEach((match, at) => json.push(at > 0 ? ',' : '', ...matchJson(match)));
-  json.push('],"nextStore":', ...(nextStore ? matchJson(nextStore) : ['null']));
-  return json;
+const storeOf = writtenOnce(({ store }: Shelf) => store);
+const itemOf = writtenOnce<Entry>(presentEntry);
+const cardOf = writtenOnce<Card>(presentCard);
+
+function writeItem(json: JsonWriter, entry: Entry): JsonWriter {
+  return json.ascii('{').bytes(itemOf(entry)).ascii('}');
 }
 
-export function dealsJson({ deals, nextCursor }: DealParts): OpenJson {
-  const json: OpenJson = ['{"deals":['];
-  deals.forEach(({ deal, distanceMi }, at) =>
-    json.push(upToDistance(deal), `${distanceMi}${at + 1 < deals.length ? '},' : '}'}`),
-  );
-  json.push(`],"nextCursor":${JSON.stringify(nextCursor)}`);
-  return json;
+function writeMatch(json: JsonWriter, { entry, distanceMi }: Found): JsonWriter {
+  json.ascii('{').bytes(itemOf(entry)).ascii(',"store":{').bytes(storeOf(entry.shelf));
+  return json.ascii('},"distanceMi":').miles(distanceMi).ascii('}');
 }
 
-export function storesJson(parts: readonly StorePart[]): OpenJson {
-  const json: OpenJson = ['{"stores":['];
-  parts.forEach(({ store, distanceMi, cheapest }, at) =>
-    json.push(
-      upToDistance(store),
-      String(distanceMi),
-      ',"cheapest":',
-      cheapest ? whole(cheapest) : 'null',
-      at + 1 < parts.length ? '},' : '}',
-    ),
-  );
-  json.push(']');
-  return json;
+export function askJson({ question, results, nextStore }: FoundMatches): JsonWriter {
+  const json = new JsonWriter().text(`{"parsed":${JSON.stringify(toParsed(question))},"results":`);
+  json.list(results, writeMatch).ascii(',"nextStore":');
+  return nextStore ? writeMatch(json, nextStore) : json.ascii('null');
 }
 
-export function plainJson(reply: object): OpenJson {
-  return [unclosed(reply)];
+const cursorMember = (cursor: string | null): string => `,"nextCursor":${JSON.stringify(cursor)}`;
+
+export function dealsJson({ cards, nextCursor }: FoundCards): JsonWriter {
+  return new JsonWriter()
+    .ascii('{"deals":')
+    .list(cards, (json, { card, distanceMi }) =>
+      json.ascii('{').bytes(cardOf(card)).ascii(',"distanceMi":').miles(distanceMi).ascii('}'),
+    )
+    .text(cursorMember(nextCursor));
+}
+
+export function storesJson(pins: readonly FoundPin[]): JsonWriter {
+  return new JsonWriter().ascii('{"stores":').list(pins, (json, { shelf, distanceMi, cheapest }) => {
+    json.ascii('{').bytes(storeOf(shelf)).ascii(',"distanceMi":').miles(distanceMi).ascii(',"cheapest":');
+    (cheapest === undefined ? json.ascii('null') : writeItem(json, cheapest)).ascii('}');
+  });
+}
+
+export function storeJson({ shelf, cards, nextCursor }: FoundStore): JsonWriter {
+  return new JsonWriter()
+    .ascii('{"store":{')
+    .bytes(storeOf(shelf))
+    .ascii('},"deals":')
+    .list(cards, (json, { card }) => json.ascii('{').bytes(cardOf(card)).ascii('}'))
+    .text(cursorMember(nextCursor));
+}
+
+export function listingJson({ entry, elsewhere, sameDeal, sameDealCount }: FoundListing): JsonWriter {
+  const json = new JsonWriter()
+    .ascii('{')
+    .bytes(itemOf(entry))
+    .ascii(',"store":{')
+    .bytes(storeOf(entry.shelf));
+  json.ascii('},"elsewhere":').list(elsewhere, writeMatch);
+  return json.ascii(',"sameDeal":').list(sameDeal, writeItem).ascii(`,"sameDealCount":${sameDealCount}`);
+}
+
+export function plainJson(reply: object): JsonWriter {
+  return new JsonWriter().ascii('{').text(membersOf(reply));
 }

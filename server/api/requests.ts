@@ -64,8 +64,9 @@ const page = {
 };
 
 function reader<Request>(schema: z.ZodType<Request>): (input: unknown) => Request {
+  const compiled = z.compile(schema, { strict: true });
   return (input) => {
-    const { success, data, error } = schema.safeParse(input);
+    const { success, data, error } = compiled.safeParse(input);
     if (success) return data;
     const name = error.issues[0]?.path[0]?.toString();
     const message = name

@@ -1,8 +1,18 @@
-import { toIso, type HealthReply, type Instant } from '@eighth-mile/core';
+import {
+  findDeals,
+  findListing,
+  findMatches,
+  findPins,
+  findStore,
+  toIso,
+  type HealthReply,
+  type Instant,
+} from '@eighth-mile/core';
 import { Router, type Request, type RequestHandler } from 'express';
 import { lastCollectedAt } from '../../catalog/store-reads';
 import type { ServedMarket } from '../served-market';
-import { askJson, dealsJson, plainJson, storesJson, type OpenJson } from './reply-json';
+import type { JsonWriter } from './json-writer';
+import { askJson, dealsJson, listingJson, plainJson, storeJson, storesJson } from './reply-json';
 import {
   readAskRequest,
   readDealsRequest,
@@ -11,41 +21,42 @@ import {
   readPageRequest,
   readStoresRequest,
 } from './requests';
-import { sendJson } from './send-json';
 
-type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => OpenJson;
+type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => JsonWriter;
 
 export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
   const reply =
     (answer: Answer): RequestHandler<{ id: string }> =>
     (request, response) => {
       const market = currentMarket();
-      sendJson(response, answer(market, request, clock()), market.sample);
+      const json = answer(market, request, clock()).ascii(market.sample ? ',"sample":true}' : '}');
+      response.on('finish', () => json.release());
+      response.type('json').send(json.written());
     };
 
   return Router()
     .post(
       '/ask',
-      reply(({ answers }, { body }, now) => askJson(answers.ask(readAskRequest(body), now))),
+      reply(({ viewAt }, { body }, now) => askJson(findMatches(viewAt(now), readAskRequest(body), now))),
     )
     .get(
       '/deals',
-      reply(({ answers }, { query }, now) => dealsJson(answers.dealParts(readDealsRequest(query), now))),
+      reply(({ viewAt }, { query }, now) => dealsJson(findDeals(viewAt(now), readDealsRequest(query)))),
     )
     .get(
       '/stores',
-      reply(({ answers }, { query }, now) => storesJson(answers.storeParts(readStoresRequest(query), now))),
+      reply(({ viewAt }, { query }, now) => storesJson(findPins(viewAt(now), readStoresRequest(query), now))),
     )
     .get(
       '/stores/:id',
-      reply(({ answers }, { params, query }, now) =>
-        plainJson(answers.store({ id: params.id, ...readPageRequest(query) }, now)),
+      reply(({ viewAt }, { params, query }, now) =>
+        storeJson(findStore(viewAt(now), { id: params.id, ...readPageRequest(query) })),
       ),
     )
     .get(
       '/listings/:id',
-      reply(({ answers }, { params, query }, now) =>
-        plainJson(answers.listing(readListingRequest(params.id, query), now)),
+      reply(({ viewAt }, { params, query }, now) =>
+        listingJson(findListing(viewAt(now), readListingRequest(params.id, query), now)),
       ),
     )
     .get(
@@ -55,9 +66,9 @@ export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instan
       ),
     )
     .get('/health', (_request, response) => {
-      const { db, index, sample } = currentMarket();
+      const { db, viewAt, sample } = currentMarket();
       const collectedAt = lastCollectedAt(db);
-      const stores = index.at(clock()).shelves.length;
+      const stores = viewAt(clock()).shelves.length;
       response.json({
         sample,
         stores,

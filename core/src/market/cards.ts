@@ -1,8 +1,11 @@
 import type { DealSort } from '../api';
+import { groupBy } from '../group-by';
 import type { Category } from '../model';
 import type { Cents } from '../money';
 import { statedPct } from '../offers';
-import { matches, PLAIN_SEARCH } from './filter';
+import { ANYTHING } from '../questions';
+import { remember } from '../remember';
+import { filterOf, matches } from './filter';
 import { isRunningNow, type Saving } from './pricing';
 import { compareEntries, compareIds, NO_DISCOUNT, NO_PRICE, type Compare } from './ranking';
 import { showing, type Entry, type Shelf } from './shelf';
@@ -27,40 +30,44 @@ export function dealIdOf({ record }: Entry, { offer }: Saving): string {
 }
 
 /** Listings with one key share a card: those under one offer, or marked down alike within a brand. */
-function groupKey(entry: Entry, saving: Saving): string {
-  const { brand, category, size } = entry.record.facts;
-  if (saving.offer || brand === null) return dealIdOf(entry, saving);
-  return `${category} ${size} ${saving.priceCents} ${brand.toLowerCase()}`;
-}
-
-function dealGroups(shelf: Shelf, category: Category | null): Map<string, Entry[]> {
-  const filter = { ...PLAIN_SEARCH, category };
-  const groups = new Map<string, Entry[]>();
-  for (const entry of shelf.entries) {
-    if (entry.savings.length === 0 || !matches(entry, filter)) continue;
-    for (const saving of entry.savings.filter(isRunningNow)) {
-      const key = groupKey(entry, saving);
-      const group = groups.get(key);
-      if (group) group.push(showing(entry, saving));
-      else groups.set(key, [showing(entry, saving)]);
-    }
-  }
-  return groups;
+function groupKey(entry: Entry): string {
+  const { shown, record } = entry;
+  const { brand, category, size } = record.facts;
+  if (!shown) return '';
+  if (shown.offer || brand === null) return dealIdOf(entry, shown);
+  return `${category} ${size} ${shown.priceCents} ${brand.toLowerCase()}`;
 }
 
 const cheapestUnderDeal: Compare<Entry> = (a, b) =>
   (a.shown?.priceCents ?? NO_PRICE) - (b.shown?.priceCents ?? NO_PRICE) || compareEntries('discount', a, b);
 
+type DealGroups = Map<string, [Entry, ...Entry[]]>;
+
+/** The listings under each running deal, cheapest first. */
+function dealGroups(shelf: Shelf, category: Category | null): DealGroups {
+  const filter = filterOf({ ...ANYTHING, category }, []);
+  const underDeals = shelf.entries
+    .filter((entry) => entry.savings.length > 0 && matches(entry, filter))
+    .flatMap((entry) => entry.savings.filter(isRunningNow).map((saving) => showing(entry, saving)));
+  const groups = groupBy(underDeals, groupKey);
+  for (const group of groups.values()) group.sort(cheapestUnderDeal);
+  return groups;
+}
+
+const groupsByCategory = remember<Shelf, Map<Category | null, DealGroups>>(() => new Map());
+
 /** The store's other listings under the deal that `entry` shows, cheapest first. */
 export function sameDeal(entry: Entry, category: Category | null): Entry[] {
-  const group = entry.shown && dealGroups(entry.shelf, category).get(groupKey(entry, entry.shown));
-  return (group ?? []).filter(({ record }) => record !== entry.record).sort(cheapestUnderDeal);
+  const known = groupsByCategory(entry.shelf);
+  const groups = known.get(category) ?? dealGroups(entry.shelf, category);
+  known.set(category, groups);
+  return groups.get(groupKey(entry))?.filter(({ record }) => record !== entry.record) ?? [];
 }
 
 export function dealCards(shelf: Shelf, category: Category | null): Card[] {
   const cards: Card[] = [];
   for (const group of dealGroups(shelf, category).values()) {
-    const entry = group.reduce((best, next) => (cheapestUnderDeal(next, best) < 0 ? next : best));
+    const [entry] = group;
     if (!entry.shown) continue;
     const { priceCents, discountPct } = entry.shown;
     cards.push({

@@ -1,4 +1,6 @@
-import type { DealType } from '../model';
+import { TRAITS, type ItemFacts } from '../items';
+import { CATEGORIES, type DealType } from '../model';
+import type { Cents } from '../money';
 import { ANYTHING, type Question } from '../questions';
 import { isRunningNow, type Saving } from './pricing';
 import { showing, type Entry } from './shelf';
@@ -6,11 +8,29 @@ import { showing, type Entry } from './shelf';
 /** The deal that a listing must have: any running, one of a type running, or a happy hour some time today. */
 export type DealNeed = 'any' | DealType | 'happy_hour_today';
 
+/** All that is simply true or false of an item. There is room for 31. */
+export const MARKS = [...CATEGORIES, ...TRAITS, 'cbdOnly', 'notGear'] as const;
+/** A set of `MARKS`, one bit each, so that the index can hold it as a number. */
+export type Marks = number;
+
+const BIT_OF_MARK = new Map(MARKS.map((mark, at) => [mark, 1 << at]));
+const bitOf = (mark: (typeof MARKS)[number]): Marks => BIT_OF_MARK.get(mark) ?? 0;
+const bitsOf = (traits: ItemFacts['traits']): Marks => traits.reduce((bits, trait) => bits | bitOf(trait), 0);
+
+export function marksOf({ category, traits, cbdOnly }: ItemFacts): Marks {
+  return (
+    bitOf(category) |
+    bitsOf(traits) |
+    (cbdOnly ? bitOf('cbdOnly') : 0) |
+    (category === 'other' ? 0 : bitOf('notGear'))
+  );
+}
+
 /** What Ask, Deals and Map hold each listing against. */
-export interface Filter extends Pick<
-  Question,
-  'category' | 'size' | 'traits' | 'withoutTraits' | 'maxPriceCents'
-> {
+export interface Filter extends Pick<Question, 'size' | 'maxPriceCents'> {
+  /** Never empty. */
+  needed: Marks;
+  refused: Marks;
   /** For each word of the question, the spellings that count. */
   spellings: readonly (readonly string[])[];
   dealNeed: DealNeed | null;
@@ -21,25 +41,33 @@ function dealNeedOf({ intent, dealType }: Question): DealNeed | null {
   return intent === 'on_sale' ? (dealType ?? 'any') : null;
 }
 
+/** Gear and CBD-only items are for those who ask for them. */
 export function filterOf(question: Question, spellings: Filter['spellings']): Filter {
   const { category, size, traits, withoutTraits, maxPriceCents } = question;
-  return { category, size, traits, withoutTraits, maxPriceCents, spellings, dealNeed: dealNeedOf(question) };
+  return {
+    needed: bitOf(category ?? 'notGear') | bitsOf(traits),
+    refused: bitsOf(withoutTraits) | (traits.includes('cbd') ? 0 : bitOf('cbdOnly')),
+    size,
+    maxPriceCents,
+    spellings,
+    dealNeed: dealNeedOf(question),
+  };
 }
 
 export const PLAIN_SEARCH = filterOf(ANYTHING, []);
 
-/** Everything but the deal, which `withDeal` judges. Gear and CBD-only items are for those who ask for them. */
-export function matches(entry: Entry, filter: Filter): boolean {
-  const { facts, words } = entry.record;
-  if (!entry.rankable) return false;
-  if (filter.category ? facts.category !== filter.category : facts.category === 'other') return false;
-  if (facts.cbdOnly && !filter.traits.includes('cbd')) return false;
-  if (filter.size !== null && facts.size !== filter.size) return false;
-  if (filter.maxPriceCents !== null && entry.priceCents > filter.maxPriceCents) return false;
-  for (const trait of filter.traits) if (!facts.traits.includes(trait)) return false;
-  for (const trait of filter.withoutTraits) if (facts.traits.includes(trait)) return false;
-  for (const spellings of filter.spellings) if (!spellings.some((word) => words.includes(word))) return false;
-  return true;
+export function fits({ needed, refused, maxPriceCents }: Filter, marks: Marks, price: Cents): boolean {
+  return (marks & needed) === needed && (marks & refused) === 0 && price <= (maxPriceCents ?? price);
+}
+
+/** Everything but the deal, which `withDeal` judges. */
+export function matches({ rankable, priceCents, record: { facts, words } }: Entry, filter: Filter): boolean {
+  return (
+    rankable &&
+    fits(filter, marksOf(facts), priceCents) &&
+    (filter.size === null || facts.size === filter.size) &&
+    filter.spellings.every((spellings) => spellings.some((word) => words.includes(word)))
+  );
 }
 
 export const typeOfSaving = ({ offer }: Saving): DealType => offer?.reading.type ?? 'sale';

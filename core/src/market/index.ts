@@ -1,12 +1,14 @@
 export * from './answers';
 export * from './cards';
 export * from './filter';
+export * from './find';
 export * from './market-view';
 export * from './paging';
 export * from './plain-market';
 export * from './present';
 export { pricesAt } from './pricing';
 export * from './ranking';
+export * from './reach';
 export * from './shelf';
 export * from './spelling';
 export * from './stock';

@@ -1,6 +1,8 @@
 import { ApiError, type PageRequest } from '../api';
+import { remember } from '../remember';
 import { hashText } from './hash';
-import type { NearShelf } from './ranking';
+import { OUT_OF_REACH, STEPS_PER_MILE, type Reach } from './reach';
+import type { Shelf } from './shelf';
 
 export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
@@ -11,11 +13,22 @@ export interface Page {
   nextCursor: string;
 }
 
+const stampsOf = remember((shelves: readonly Shelf[]) => Int32Array.from(shelves, ({ stamp }) => stamp));
+
 /** A cursor is a position and a stamp of the list that it is a position in. */
-export function pageOf(request: PageRequest, listName: string, near: readonly NearShelf[]): Page {
-  let stamp = hashText(listName);
-  for (const { shelf, distanceMi } of near)
-    stamp = (stamp + Math.imul(shelf.stamp, (distanceMi * 2e4) | 1)) >>> 0;
+export function pageOf(
+  request: PageRequest,
+  listName: string,
+  reach: Reach,
+  shelves: readonly Shelf[],
+): Page {
+  const stamps = stampsOf(shelves);
+  let sum = hashText(listName) | 0;
+  reach.forEach((miles, place) => {
+    if (miles !== OUT_OF_REACH)
+      sum = (sum + Math.imul(stamps[place] ?? 0, (miles * (2 * STEPS_PER_MILE)) | 1)) | 0;
+  });
+  const stamp = sum >>> 0;
 
   let offset = 0;
   if (request.cursor !== undefined) {

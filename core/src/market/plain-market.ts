@@ -3,9 +3,9 @@ import { Answers } from './answers';
 import { compareCards, dealCards } from './cards';
 import { matches, withDeal, type Filter } from './filter';
 import type { MarketView } from './market-view';
-import { presentCard, presentEntry } from './present';
-import { compareEntries, compareFound, type Order } from './ranking';
-import { shelve, type Entry, type Shelf } from './shelf';
+import { compareEntries, compareFound, compareIds, type Order } from './ranking';
+import { nearestFirst, OUT_OF_REACH } from './reach';
+import { retiredEntry, shelve, type Entry, type Shelf } from './shelf';
 import type { StoreStock } from './stock';
 
 function matchesOn(shelf: Shelf, filter: Filter, order: Order): Entry[] {
@@ -20,7 +20,9 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
     ...stock,
     listings: stock.listings.filter(({ active }) => active),
   });
-  const shelves = stocks.map((stock) => shelve(onMenu(stock), now));
+  const shelves = stocks
+    .map((stock) => shelve(onMenu(stock), now))
+    .sort((a, b) => compareIds(a.store.id, b.store.id));
   const entries = shelves.flatMap((shelf) => shelf.entries);
   const words = new Set(entries.flatMap(({ rankable, record }) => (rankable ? record.words : [])));
   return {
@@ -31,8 +33,8 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
     },
     shelfOf: (storeId) => shelves.find(({ store }) => store.id === storeId),
     shelves,
-    top: (near, filter, order, count, perStore) =>
-      near
+    top: (reach, filter, order, count, perStore) =>
+      nearestFirst(reach, shelves)
         .flatMap(({ shelf, distanceMi }) =>
           matchesOn(shelf, filter, order)
             .slice(0, perStore)
@@ -40,18 +42,20 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
         )
         .sort(compareFound(order))
         .slice(0, count),
-    cheapest: (near, filter) => near.map(({ shelf }) => matchesOn(shelf, filter, 'price')[0] ?? null),
-    cards: (near, { category, sort }, offset, count) =>
-      near
+    cheapest: (reach, filter) =>
+      shelves.map((shelf, place) =>
+        reach[place] === OUT_OF_REACH ? undefined : matchesOn(shelf, filter, 'price')[0],
+      ),
+    cards: (reach, { category, sort }, offset, count) =>
+      nearestFirst(reach, shelves)
         .flatMap(({ shelf, distanceMi }) => dealCards(shelf, category).map((card) => ({ card, distanceMi })))
         .sort(compareCards(sort))
         .slice(offset, offset + count),
-    locate: (listingId) =>
+    entryOf: (listingId) =>
+      entries.find(({ record }) => record.id === listingId) ??
       stocks.flatMap((stock) =>
-        stock.listings.filter(({ id }) => id === listingId).map((record) => ({ stock, record })),
+        stock.listings.filter(({ id }) => id === listingId).map((record) => retiredEntry(stock, record, now)),
       )[0],
-    presentEntry,
-    presentCard,
   };
 }
 

@@ -2,17 +2,11 @@ import type { Match } from '../api';
 import type { Intent } from '../model';
 import type { Cents } from '../money';
 import { startOfSaving } from './filter';
-import type { Entry, Shelf } from './shelf';
+import { MINUTE_MS } from '../time';
+import type { Entry } from './shelf';
 
 export type Compare<Thing> = (a: Thing, b: Thing) => number;
 export type Order = 'price' | 'discount' | 'soonest';
-
-export interface NearShelf {
-  shelf: Shelf;
-  /** Where the shelf is among the market's. */
-  place: number;
-  distanceMi: number;
-}
 
 export interface Found {
   entry: Entry;
@@ -32,25 +26,30 @@ export const NO_DISCOUNT = -1;
 
 export const compareIds: Compare<string> = (a, b) => (a < b ? -1 : Number(a > b));
 
+/** More than any package's milligrams or any price's cents, so that a figure times this outweighs either. */
+const OUTWEIGH = 2 ** 27;
+
 /** At one price, the heavier package has the lower price per gram. */
-const comparePrices = (a: Cents, aGrams: number | null, b: Cents, bGrams: number | null): number =>
-  a - b || (bGrams ?? 0) - (aGrams ?? 0);
+export function priceMerit(price: Cents, grams: number | null): number {
+  return price * OUTWEIGH - Math.min(1000 * (grams ?? 0), OUTWEIGH - 1);
+}
 
-const byPrice: Compare<Entry> = (a, b) =>
-  comparePrices(a.priceCents, a.record.facts.sizeGrams, b.priceCents, b.record.facts.sizeGrams);
-
-/** What decides before distance does. */
-export const MERIT: Record<Order, Compare<Entry>> = {
-  price: byPrice,
-  discount: (a, b) => (b.shown?.discountPct ?? NO_DISCOUNT) - (a.shown?.discountPct ?? NO_DISCOUNT),
-  soonest: (a, b) =>
-    startOfSaving(a.shown) - startOfSaving(b.shown) ||
-    (a.shown?.priceCents ?? NO_PRICE) - (b.shown?.priceCents ?? NO_PRICE),
-};
+/** What decides before distance does. Lower comes first. */
+export function meritOf(order: Order, { priceCents, shown, record }: Entry): number {
+  if (order === 'price') return priceMerit(priceCents, record.facts.sizeGrams);
+  if (order === 'discount') return -(shown?.discountPct ?? NO_DISCOUNT);
+  const minute = Math.floor(startOfSaving(shown) / MINUTE_MS);
+  return minute * OUTWEIGH + Math.min(shown?.priceCents ?? NO_PRICE, OUTWEIGH - 1);
+}
 
 /** The whole order, for two entries whose stores are `fartherMi` apart in distance from the shopper. */
 export function compareEntries(order: Order, a: Entry, b: Entry, fartherMi = 0): number {
-  return MERIT[order](a, b) || fartherMi || byPrice(a, b) || compareIds(a.record.id, b.record.id);
+  return (
+    meritOf(order, a) - meritOf(order, b) ||
+    fartherMi ||
+    meritOf('price', a) - meritOf('price', b) ||
+    compareIds(a.record.id, b.record.id)
+  );
 }
 
 export function compareFound(order: Order): Compare<Found> {
@@ -59,6 +58,7 @@ export function compareFound(order: Order): Compare<Found> {
 
 /** Ask's order for "cheapest", over what the API has replied. */
 export const compareCheapest: Compare<Pick<Match, 'listing' | 'distanceMi'>> = (a, b) =>
-  comparePrices(a.listing.priceCents, a.listing.sizeGrams, b.listing.priceCents, b.listing.sizeGrams) ||
+  priceMerit(a.listing.priceCents, a.listing.sizeGrams) -
+    priceMerit(b.listing.priceCents, b.listing.sizeGrams) ||
   a.distanceMi - b.distanceMi ||
   compareIds(a.listing.id, b.listing.id);

@@ -78,6 +78,11 @@ export function shelve(stock: StoreStock, now: Instant): Shelf {
   return shelf;
 }
 
+/** A listing that has left its menu, on a shelf of its own. */
+export function retiredEntry(stock: StoreStock, record: StockedListing, now: Instant): Entry | undefined {
+  return record.active ? undefined : shelve({ ...stock, listings: [record], offers: [] }, now).entries[0];
+}
+
 /** The same entry, to be answered with another of its savings. */
 export function showing(entry: Entry, shown: Saving): Entry {
   return entry.shown === shown ? entry : { ...entry, shown };

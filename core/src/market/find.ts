@@ -1,0 +1,170 @@
+// What each request finds in a view of the market, before it is put in the API's terms.
+import {
+  ApiError,
+  type Area,
+  type AskRequest,
+  type DealsRequest,
+  type ListingRequest,
+  type PageRequest,
+  type StoreRequest,
+  type StoresRequest,
+} from '../api';
+import { groupBy } from '../group-by';
+import { isOpen } from '../hours';
+import { ANYTHING, readQuestion, type Question } from '../questions';
+import { remember } from '../remember';
+import type { Instant } from '../time';
+import { dealIdOf, sameDeal, type NearCard } from './cards';
+import { filterOf, type Filter } from './filter';
+import type { Feed, MarketView } from './market-view';
+import { pageOf } from './paging';
+import { isRunningNow } from './pricing';
+import { compareFound, ORDER_OF_INTENT, type Found } from './ranking';
+import { narrowed, nearestFirst, OUT_OF_REACH, reachOf, type Reach } from './reach';
+import { showing, type Entry, type Shelf } from './shelf';
+import { spellingsOf } from './spelling';
+
+export interface FoundMatches {
+  question: Question;
+  results: Found[];
+  nextStore: Found | undefined;
+}
+
+export interface FoundCards {
+  cards: NearCard[];
+  nextCursor: string | null;
+}
+
+export interface FoundStore extends FoundCards {
+  shelf: Shelf;
+}
+
+export interface FoundPin {
+  shelf: Shelf;
+  distanceMi: number;
+  cheapest: Entry | undefined;
+}
+
+export interface FoundListing {
+  entry: Entry;
+  elsewhere: Found[];
+  sameDeal: Entry[];
+  sameDealCount: number;
+}
+
+const RESULT_COUNT = 3;
+const SAME_DEAL_SHOWN = 100;
+
+function understand(market: MarketView, text: string): Question {
+  const question = readQuestion(text, market.lexicon);
+  if (!question)
+    throw new ApiError('not_understood', 'Try rephrasing: name a product, a category, a size or a deal');
+  return question;
+}
+
+function filterFor(market: MarketView, question: Question): Filter {
+  return filterOf(question, spellingsOf(question.words, market.lexicon));
+}
+
+/** Leaves in reach only the stores that the question names, and those open if it asks for that. */
+function wantedBy({ stores, openNow }: Question, reach: Reach, market: MarketView, now: Instant): Reach {
+  if (!stores && !openNow) return reach;
+  return narrowed(
+    reach,
+    market.shelves,
+    ({ store }) => (stores?.ids.includes(store.id) ?? true) && (!openNow || isOpen(store.hours, now)),
+  );
+}
+
+export function findMatches(market: MarketView, request: AskRequest, now: Instant): FoundMatches {
+  const question = understand(market, request.text);
+  const reach = wantedBy(question, reachOf(market.shelves, request), market, now);
+  const filter = filterFor(market, question);
+  const order = ORDER_OF_INTENT[question.intent];
+  const results = market.top(reach, filter, order, RESULT_COUNT, order === 'soonest' ? 1 : RESULT_COUNT);
+
+  const leader = results[0]?.entry.shelf;
+  const oneStore = results.length === RESULT_COUNT && results.every(({ entry }) => entry.shelf === leader);
+  const others = oneStore && narrowed(reach, market.shelves, (shelf) => shelf !== leader);
+  return { question, results, nextStore: others ? market.top(others, filter, order, 1, 1)[0] : undefined };
+}
+
+export function findPins(market: MarketView, request: StoresRequest, now: Instant): FoundPin[] {
+  const asked = request.q === undefined ? ANYTHING : understand(market, request.q);
+  const filter = filterFor(market, {
+    ...asked,
+    category: request.category ?? asked.category,
+    size: request.size ?? asked.size,
+    withoutTraits: request.noShake ? [...asked.withoutTraits, 'shake'] : asked.withoutTraits,
+  });
+  const reach = reachOf(market.shelves, request);
+  const wanted = wantedBy(asked, reach, market, now);
+  const cheapest = market.cheapest(wanted, filter);
+  return nearestFirst(reach, market.shelves).map(({ shelf, place, distanceMi }) => ({
+    shelf,
+    distanceMi,
+    cheapest: wanted[place] === OUT_OF_REACH ? undefined : cheapest[place],
+  }));
+}
+
+function pageOfCards(market: MarketView, reach: Reach, feed: Feed, request: PageRequest): FoundCards {
+  const { offset, limit, nextCursor } = pageOf(
+    request,
+    `${feed.category} ${feed.sort}`,
+    reach,
+    market.shelves,
+  );
+  const cards = market.cards(reach, feed, offset, limit + 1);
+  return cards.length > limit ? { cards: cards.slice(0, limit), nextCursor } : { cards, nextCursor: null };
+}
+
+export function findDeals(market: MarketView, request: DealsRequest): FoundCards {
+  const feed = { category: request.category ?? null, sort: request.sort ?? 'price' };
+  return pageOfCards(market, reachOf(market.shelves, request), feed, request);
+}
+
+export function findStore(market: MarketView, request: StoreRequest): FoundStore {
+  const shelf = market.shelfOf(request.id);
+  if (!shelf) throw new ApiError('not_found', 'There is no such store');
+  const reach = market.shelves.map((other) => (other === shelf ? 0 : OUT_OF_REACH));
+  return { shelf, ...pageOfCards(market, reach, { category: null, sort: 'discount' }, request) };
+}
+
+export function findEntry(market: MarketView, listingId: string, now: Instant): Entry {
+  const entry = market.entryOf(listingId, now);
+  if (!entry) throw new ApiError('not_found', 'There is no such listing');
+  return entry;
+}
+
+const entriesByProduct = remember(({ entries }: Shelf) =>
+  groupBy(
+    entries.filter(({ rankable }) => rankable),
+    ({ record }) => record.productId,
+  ),
+);
+
+function elsewhere({ shelves }: MarketView, { record, shelf }: Entry, area: Area): Found[] {
+  const found: Found[] = [];
+  for (const { shelf: other, distanceMi } of nearestFirst(reachOf(shelves, area), shelves)) {
+    const entries = entriesByProduct(other).get(record.productId);
+    if (!entries || other.store.id === shelf.store.id) continue;
+    for (const entry of entries) found.push({ entry, distanceMi });
+  }
+  const otherSize = ({ entry }: Found): number => Number(entry.record.facts.size !== record.facts.size);
+  const byPrice = compareFound('price');
+  return found.sort((a, b) => otherSize(a) - otherSize(b) || byPrice(a, b));
+}
+
+export function findListing(market: MarketView, request: ListingRequest, now: Instant): FoundListing {
+  const { id, area, dealId, category } = request;
+  const best = findEntry(market, id, now);
+  const chosen = best.shown && best.savings.find((saving) => dealIdOf(best, saving) === dealId);
+  const entry = chosen ? showing(best, chosen) : best;
+  const others = entry.shown && isRunningNow(entry.shown) ? sameDeal(entry, category ?? null) : [];
+  return {
+    entry,
+    elsewhere: area ? elsewhere(market, entry, area) : [],
+    sameDeal: others.slice(0, SAME_DEAL_SHOWN),
+    sameDealCount: others.length,
+  };
+}

@@ -1,0 +1,74 @@
+import { STEPS_PER_MILE } from '@eighth-mile/core';
+
+const FIRST_CAPACITY = 1 << 16;
+const MOST_SPARES = 8;
+const ZERO = '0'.charCodeAt(0);
+const POINT = '.'.charCodeAt(0);
+/** "50.0000", with room to spare. */
+const LONGEST_MILES = 16;
+
+/** Fresh memory for a map's reply costs more than filling it, so a sent reply's is used again. */
+const spares: Buffer[] = [];
+
+/** Puts a reply together from pieces of JSON. */
+export class JsonWriter {
+  private buffer = spares.pop() ?? Buffer.allocUnsafeSlow(FIRST_CAPACITY);
+  private end = 0;
+
+  private makeRoom(length: number): Buffer {
+    if (this.end + length > this.buffer.length) {
+      const larger = Buffer.allocUnsafeSlow(2 * (this.end + length));
+      this.buffer.copy(larger, 0, 0, this.end);
+      this.buffer = larger;
+    }
+    return this.buffer;
+  }
+
+  bytes(piece: Uint8Array): this {
+    this.makeRoom(piece.length).set(piece, this.end);
+    this.end += piece.length;
+    return this;
+  }
+
+  text(json: string): this {
+    this.end += this.makeRoom(Buffer.byteLength(json)).write(json, this.end);
+    return this;
+  }
+
+  /** For our own punctuation and names: for a few characters, a loop beats the call into Node that `text` makes. */
+  ascii(json: string): this {
+    const buffer = this.makeRoom(json.length);
+    for (let at = 0; at < json.length; at++) buffer[this.end++] = json.charCodeAt(at);
+    return this;
+  }
+
+  /** A rounded distance, as `String` spells it but several times sooner. */
+  miles(miles: number): this {
+    const buffer = this.makeRoom(LONGEST_MILES);
+    let steps = Math.round(miles * STEPS_PER_MILE);
+    let unit = STEPS_PER_MILE;
+    while (unit * 10 <= steps) unit *= 10;
+    for (; steps > 0 || unit >= STEPS_PER_MILE; unit /= 10) {
+      if (unit === STEPS_PER_MILE / 10) buffer[this.end++] = POINT;
+      const digit = Math.floor(steps / unit);
+      buffer[this.end++] = ZERO + digit;
+      steps -= digit * unit;
+    }
+    return this;
+  }
+
+  list<Item>(items: readonly Item[], write: (json: this, item: Item) => void): this {
+    this.ascii('[');
+    items.forEach((item, at) => write(at > 0 ? this.ascii(',') : this, item));
+    return this.ascii(']');
+  }
+
+  written(): Buffer {
+    return this.buffer.subarray(0, this.end);
+  }
+
+  /** Gives the memory to a later reply, so what was `written` must have been sent. */
+  release(): void {
+    if (spares.length < MOST_SPARES) spares.push(this.buffer);
+  }
+}
