@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { MIGRATIONS } from './migrations';
 import { rereadListings } from './reread';
+import { storageError } from './storage-error';
 
 export type Catalog = Sqlite.Database;
 
@@ -44,8 +45,6 @@ export function openCatalog(file: string): Catalog {
     return db;
   } catch (cause) {
     db?.close();
-    throw new Error(`Cannot open ${file}: ${cause instanceof Error ? cause.message : String(cause)}`, {
-      cause,
-    });
+    throw storageError(`Cannot open ${file}`, cause);
   }
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import { HOUR_MS, lookUpZip } from '@eighth-mile/core';
 import { scratchFile } from '../catalog/testing/scratch';
 import { item, openShop } from '../catalog/testing/shop';
-import { runCommand, startServeCommand } from './testing/command';
+import { COMMAND, runCommand, startServeCommand } from './testing/command';
 
 const shop = openShop();
 const db = ['--db', shop.file];
@@ -56,6 +57,7 @@ test('a failure is one line and exit code 1', () => {
     [['ask', '???', '--zip', '48226', ...db], /Try rephrasing/],
     [['export', '--db', missing], /no database at/],
     [['backup', shop.file, ...db], /already exists/],
+    [['backup', `${missing}/copy.db`, ...db], /Cannot back up to .*copy\.db: .*existing folder/],
     [['serve', '--port', 'eighty', ...db], /whole number/],
     [['serve', '--port', '0', '--trust-proxy', 'nobody', ...db], /nobody/],
     [['exprot'], /unknown command/],
@@ -65,4 +67,16 @@ test('a failure is one line and exit code 1', () => {
     assert.match(stderr, message);
   }
   assert.equal(existsSync(missing), false);
+});
+
+test('a user with no home needs only to name the database', () => {
+  const noHome =
+    'data:text/javascript,import os from "node:os"; os.homedir = () => { throw new Error("ENOENT") }';
+  const status = (...args: string[]) =>
+    spawnSync(process.execPath, ['--import', noHome, ...COMMAND, 'status', ...args], {
+      encoding: 'utf8',
+      env: { ...process.env, EIGHTH_MILE_DB: undefined },
+    });
+  assert.match(status(...db).stdout, /stores priced/);
+  assert.match(status().stderr, /^error: required option '--db <file>' not specified\n$/);
 });

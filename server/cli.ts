@@ -1,9 +1,11 @@
+import Sqlite from 'better-sqlite3';
 import { Command } from 'commander';
+import { storageError } from '../catalog/storage-error';
 import { version } from '../package.json';
 import * as ask from './commands/ask';
 import * as backup from './commands/backup';
 import * as collect from './commands/collect';
-import { dbOption, plainLine, remark } from './commands/common';
+import { dbFileOf, dbOption, plainLine, remark } from './commands/common';
 import * as discover from './commands/discover';
 import * as exportListings from './commands/export';
 import * as licenses from './commands/licenses';
@@ -33,14 +35,16 @@ for (const command of [
 ])
   command.register(program);
 
-function fail(error: unknown): void {
+function fail(cause: unknown): void {
+  const error =
+    cause instanceof Sqlite.SqliteError ? storageError(`Cannot use ${dbFileOf(program)}`, cause) : cause;
   remark(`error: ${error instanceof Error ? error.message : String(error)}`);
   process.exitCode = 1;
 }
 
 // A reader such as `head` closes the pipe once it has enough.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') fail(error);
+  if (error.code !== 'EPIPE') fail(storageError('Cannot write the output', error));
   process.exit();
 });
 

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { dateOfDay, dayOf, type Instant } from '@eighth-mile/core';
+import { storageError } from '../../catalog/storage-error';
 import { buildSampleMarket } from './build';
 
 /** A day's database, its journals, or the folder of a build that was cut short. */
@@ -17,20 +18,28 @@ function removeEarlier(folder: string, today: string): void {
   }
 }
 
+function buildWhole(file: string, now: Instant): void {
+  const building = mkdtempSync(`${file}-building-`);
+  try {
+    const built = join(building, 'sample.db');
+    buildSampleMarket(built, { now });
+    // Another server may have got there first, and have the file open.
+    if (!existsSync(file)) renameSync(built, file);
+  } finally {
+    rmSync(building, { recursive: true, force: true });
+  }
+}
+
 /** The path of today's sample database. It appears whole or not at all. */
 export function ensureSampleMarket(folder: string, now: Instant): string {
   const today = dateOfDay(dayOf(now));
   const file = join(folder, `sample-${today}.db`);
   if (!existsSync(file)) {
-    mkdirSync(folder, { recursive: true });
-    const building = mkdtempSync(`${file}-building-`);
     try {
-      const built = join(building, 'sample.db');
-      buildSampleMarket(built, { now });
-      // Another server may have got there first, and have the file open.
-      if (!existsSync(file)) renameSync(built, file);
-    } finally {
-      rmSync(building, { recursive: true, force: true });
+      mkdirSync(folder, { recursive: true });
+      buildWhole(file, now);
+    } catch (cause) {
+      throw storageError(`Cannot build the sample market in ${folder}`, cause);
     }
   }
   removeEarlier(folder, today);

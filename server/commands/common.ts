@@ -1,15 +1,22 @@
-import { existsSync } from 'node:fs';
+import { existsSync, fstatSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { DEFAULT_RADIUS_MI, lookUpZip, type ZipPlace } from '@eighth-mile/core';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import envPaths from 'env-paths';
 import { openCatalog, type Catalog } from '../../catalog/database';
 import { isSample } from '../../catalog/sample-mark';
+import { storageError } from '../../catalog/storage-error';
+
+// env-paths throws as it loads if the user has no home, as under a container's arbitrary user id.
+const dataFolder = await import('env-paths').then(
+  ({ default: envPaths }) => envPaths('eighth-mile', { suffix: '' }).data,
+  () => null,
+);
 
 export function dbOption(): Option {
-  return new Option('--db <file>', 'the database')
-    .env('EIGHTH_MILE_DB')
-    .default(join(envPaths('eighth-mile', { suffix: '' }).data, 'eighth-mile.db'));
+  const option = new Option('--db <file>', 'the database').env('EIGHTH_MILE_DB');
+  return dataFolder === null
+    ? option.makeOptionMandatory()
+    : option.default(join(dataFolder, 'eighth-mile.db'));
 }
 
 export function dbFileOf(command: Command): string {
@@ -75,10 +82,18 @@ export function remark(line: string): void {
   process.stderr.write(`${plainLine(line)}\n`);
 }
 
+/** For output that is saved. Into a file, process.stdout drops whatever the disk has no room for, with no error. */
+export function printWhole(text: string): void {
+  if (!fstatSync(process.stdout.fd).isFile()) return void process.stdout.write(text);
+  try {
+    writeFileSync(process.stdout.fd, text);
+  } catch (cause) {
+    throw storageError('Cannot write the output', cause);
+  }
+}
+
 /** JSON on one line. JSON escapes only the first block of control characters by itself. */
 export function printJson(value: unknown): void {
   const escape = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  process.stdout.write(
-    `${JSON.stringify(value).replace(/[\p{Cc}\p{Bidi_Control}\u2028\u2029]/gu, escape)}\n`,
-  );
+  printWhole(`${JSON.stringify(value).replace(/[\p{Cc}\p{Bidi_Control}\u2028\u2029]/gu, escape)}\n`);
 }

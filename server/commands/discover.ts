@@ -6,7 +6,7 @@ import { discover, SEARCHABLE_PROVIDERS } from '../../collector/discover';
 import { writeStoresFile } from '../../collector/files/stores-file';
 import { Guest } from '../../collector/http/guest';
 import type { Requester } from '../../collector/providers/provider';
-import { openForReading, radiusOption, remark, zipOption } from './common';
+import { openForReading, printWhole, radiusOption, remark, zipOption } from './common';
 
 const WIDEST_SEARCH_MI = 100;
 const REQUESTS_PER_REMARK = 20;
@@ -39,7 +39,7 @@ async function printFound(
   const guest = new Guest(hostWaits(db), { contact: process.env.EIGHTH_MILE_CONTACT?.trim() });
   const search = { ...zip, radiusMi: radius, apiUrl };
   const { stores, leftOut } = await discover(db, provider, search, withProgress(guest.visit()));
-  process.stdout.write(writeStoresFile(stores));
+  printWhole(writeStoresFile(stores));
   for (const { store, reason } of leftOut)
     remark(`Left out ${store.name} (${store.menuId}; ${store.address}, ${store.city}): ${reason}`);
   remark(`Stores within ${radius} mi: ${stores.length} to import, ${leftOut.length} left out`);

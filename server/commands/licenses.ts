@@ -5,7 +5,7 @@ import { readInput } from '../../collector/files/input';
 import { writeStoresFile } from '../../collector/files/stores-file';
 import { importLicenses } from '../../collector/licenses/import-licenses';
 import { missingLicenses, storeOfLicense } from '../../collector/licenses/missing';
-import { openForReading, openForWriting, print, radiusOption, remark, zipOption } from './common';
+import { openForReading, openForWriting, print, printWhole, radiusOption, remark, zipOption } from './common';
 
 const ACROSS_MICHIGAN_MI = 600;
 
@@ -26,7 +26,7 @@ function importFile(file: string, options: { complete?: true }, command: Command
 
 function printMissing({ zip, radius }: { zip: ZipPlace; radius: number }, command: Command): void {
   const { nearby, unplaced } = missingLicenses(openForReading(command), { ...zip, radiusMi: radius });
-  process.stdout.write(writeStoresFile(nearby.map(storeOfLicense)));
+  printWhole(writeStoresFile(nearby.map(storeOfLicense)));
   for (const { number, name, street } of unplaced)
     remark(`Left out ${number} (${name}, ${street}): its address has no ZIP that we know`);
   remark(`Active licences within ${radius} mi that are no store yet: ${nearby.length}`);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-const COMMAND = ['--import', 'tsx', join(import.meta.dirname, '../cli.ts')];
+export const COMMAND = ['--import', 'tsx', join(import.meta.dirname, '../cli.ts')];
 
 export function runCommand(...args: string[]) {
   const { status, stdout, stderr } = spawnSync(process.execPath, [...COMMAND, ...args], { encoding: 'utf8' });
