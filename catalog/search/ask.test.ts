@@ -94,6 +94,7 @@ test('"open now", "no shake" and a price limit filter', () => {
   shop.apply('a', NOW, [item('Soap', 20), item('Runtz Shake', 5), item('Gelato', 40)]);
   shop.apply('b', NOW, [item('Soap', 10)]);
   assert.deepEqual(shop.brief('eighth no shake under $30 open now', NOW), ['a Soap 2000']);
+  assert.deepEqual(shop.brief('cheapest soap open now', jan(4, '21:00') - 1), ['a Soap 2000']);
   assert.deepEqual(shop.brief('eighth open now', jan(4, '21:00')), []);
 });
 

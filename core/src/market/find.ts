@@ -13,7 +13,7 @@ import { groupBy } from '../group-by';
 import { isOpen } from '../hours';
 import { ANYTHING, readQuestion, type Question } from '../questions';
 import { remember } from '../remember';
-import type { Instant } from '../time';
+import { MINUTE_MS, type Instant } from '../time';
 import { dealIdOf, sameDeal, type NearCard } from './cards';
 import { filterOf, type Filter } from './filter';
 import type { Feed, MarketView } from './market-view';
@@ -66,13 +66,29 @@ function filterFor(market: MarketView, question: Question): Filter {
   return filterOf(question, spellingsOf(question.words, market.lexicon));
 }
 
+const openByMinute = remember<readonly Shelf[], { minute: number; open: boolean[] }>(() => ({
+  minute: NaN,
+  open: [],
+}));
+
+/** By place. Stores open and close on the minute, so this is worked out once in each. */
+function openAt(shelves: readonly Shelf[], now: Instant): boolean[] {
+  const known = openByMinute(shelves);
+  const minute = Math.floor(now / MINUTE_MS);
+  if (known.minute !== minute) {
+    known.open = shelves.map(({ store }) => isOpen(store.hours, now));
+    known.minute = minute;
+  }
+  return known.open;
+}
+
 /** Leaves in reach only the stores that the question names, and those open if it asks for that. */
-function wantedBy({ stores, openNow }: Question, reach: Reach, market: MarketView, now: Instant): Reach {
+function wantedBy({ stores, openNow }: Question, reach: Reach, { shelves }: MarketView, now: Instant): Reach {
   if (!stores && !openNow) return reach;
+  const open = openNow ? openAt(shelves, now) : null;
   return narrowed(
     reach,
-    market.shelves,
-    ({ store }) => (stores?.ids.includes(store.id) ?? true) && (!openNow || isOpen(store.hours, now)),
+    (place) => open?.[place] !== false && (stores?.ids.includes(shelves[place]?.store.id ?? '') ?? true),
   );
 }
 
@@ -85,7 +101,7 @@ export function findMatches(market: MarketView, request: AskRequest, now: Instan
 
   const leader = results[0]?.entry.shelf;
   const oneStore = results.length === RESULT_COUNT && results.every(({ entry }) => entry.shelf === leader);
-  const others = oneStore && narrowed(reach, market.shelves, (shelf) => shelf !== leader);
+  const others = oneStore && narrowed(reach, (place) => market.shelves[place] !== leader);
   return { question, results, nextStore: others ? market.top(others, filter, order, 1, 1)[0] : undefined };
 }
 

@@ -30,16 +30,8 @@ export function reachOf(shelves: readonly Shelf[], area: Area): Reach {
   return reach;
 }
 
-/** `reach` without the shelves that are not wanted. */
-export function narrowed(
-  reach: Reach,
-  shelves: readonly Shelf[],
-  isWanted: (shelf: Shelf) => boolean,
-): Reach {
-  return shelves.map((shelf, place) => {
-    const miles = reach[place] ?? OUT_OF_REACH;
-    return miles !== OUT_OF_REACH && isWanted(shelf) ? miles : OUT_OF_REACH;
-  });
+export function narrowed(reach: Reach, isWanted: (place: number) => boolean): Reach {
+  return reach.map((miles, place) => (miles !== OUT_OF_REACH && isWanted(place) ? miles : OUT_OF_REACH));
 }
 
 export interface NearShelf {
@@ -59,7 +51,7 @@ export function nearestFirst(reach: Reach, shelves: readonly Shelf[]): NearShelf
   for (const key of new Float64Array(keys).sort()) {
     const place = key - Math.floor(key / reach.length) * reach.length;
     const shelf = shelves[place];
-    if (shelf) near.push({ shelf, place, distanceMi: reach[place] ?? OUT_OF_REACH });
+    if (shelf !== undefined) near.push({ shelf, place, distanceMi: reach[place] ?? OUT_OF_REACH });
   }
   return near;
 }
