@@ -1,29 +1,29 @@
-import { compareEntries, type Found, type Order } from '@eighth-mile/core';
-import { slotOf, type Posting, type Postings } from './postings';
+import { compareEntries, milesOf, type Found, type Order, type Steps } from '@eighth-mile/core';
+import { slotOf, type Posting, type Postings, type Search } from './postings';
 
 interface Contender {
   merit: number;
-  distanceMi: number;
+  steps: Steps;
   postings: Postings;
   posting: Posting;
 }
 
 /** The best few so far. They are told apart by their numbers, and read only for a tie between equally far stores. */
 export class Leaders {
-  readonly order: Order;
   /** Nothing with a higher merit can get in. */
   worstMerit: number;
+  private readonly order: Order;
   private readonly count: number;
   private readonly best: Contender[] = [];
 
-  constructor(order: Order, count: number, worstMerit: number) {
+  constructor({ order, worstMerit }: Search, count: number) {
     this.order = order;
     this.count = count;
     this.worstMerit = worstMerit;
   }
 
   private beats(a: Contender, b: Contender): boolean {
-    const gap = a.merit - b.merit || a.distanceMi - b.distanceMi;
+    const gap = a.merit - b.merit || a.steps - b.steps;
     if (gap !== 0) return gap < 0;
     if (a.postings === b.postings && slotOf(a.posting) === slotOf(b.posting)) return a.posting < b.posting;
     return compareEntries(this.order, a.postings.entryOf(a.posting), b.postings.entryOf(b.posting)) < 0;
@@ -45,9 +45,9 @@ export class Leaders {
   }
 
   found(): Found[] {
-    return this.best.map(({ postings, posting, distanceMi }) => ({
+    return this.best.map(({ postings, posting, steps }) => ({
       entry: postings.entryOf(posting),
-      distanceMi,
+      distanceMi: milesOf(steps),
     }));
   }
 }

@@ -1,4 +1,12 @@
-import { compareIds, OUT_OF_REACH, type Feed, type NearCard, type Reach } from '@eighth-mile/core';
+import {
+  compareIds,
+  milesOf,
+  OUT_OF_REACH,
+  type Feed,
+  type NearCard,
+  type Reach,
+  type Steps,
+} from '@eighth-mile/core';
 import TinyQueue from 'tinyqueue';
 import type { RankedCards, StoreIndex } from './store-index';
 
@@ -11,14 +19,14 @@ interface StoreFeeds {
 
 interface Reader {
   feed: RankedCards;
-  distanceMi: number;
+  steps: Steps;
   at: number;
   rank: number;
 }
 
 const idOf = ({ feed, at }: Reader): string => feed.cards[at]?.id ?? '';
 const compare = (a: Reader, b: Reader): number =>
-  a.rank - b.rank || a.distanceMi - b.distanceMi || compareIds(idOf(a), idOf(b));
+  a.rank - b.rank || a.steps - b.steps || compareIds(idOf(a), idOf(b));
 
 /** The stores' sorted feeds read as one. `parts` are in the order of the market's shelves. */
 export class MarketFeeds {
@@ -42,15 +50,15 @@ export class MarketFeeds {
     const { feeds, firstRanks } = known;
     const readers: Reader[] = [];
     for (let place = 0; place < reach.length; place++) {
-      const distanceMi = reach[place] ?? OUT_OF_REACH;
-      if (distanceMi === OUT_OF_REACH) continue;
+      const steps = reach[place] ?? OUT_OF_REACH;
+      if (steps === OUT_OF_REACH) continue;
       let feed = feeds[place];
       if (feed === undefined) {
         feed = feeds[place] = parts[place]?.feed(wanted);
         firstRanks[place] = feed?.ranks[0] ?? Infinity;
       }
       const rank = firstRanks[place] ?? Infinity;
-      if (feed !== undefined && rank !== Infinity) readers.push({ feed, distanceMi, at: 0, rank });
+      if (feed !== undefined && rank !== Infinity) readers.push({ feed, steps, at: 0, rank });
     }
     return readers;
   }
@@ -63,7 +71,7 @@ export class MarketFeeds {
       const reader = queue.pop();
       const card = reader?.feed.cards[reader.at];
       if (!reader || card === undefined) break;
-      if (passed >= offset) page.push({ card, distanceMi: reader.distanceMi });
+      if (passed >= offset) page.push({ card, distanceMi: milesOf(reader.steps) });
       const rank = reader.feed.ranks[++reader.at];
       if (rank === undefined) continue;
       reader.rank = rank;

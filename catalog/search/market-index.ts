@@ -107,7 +107,7 @@ export class MarketIndex implements MarketView {
     return this.search.top(reach, filter, order, count, perStore);
   }
 
-  cheapest(reach: Reach, filter: Filter): (Entry | undefined)[] {
+  cheapest(reach: Reach, filter: Filter): readonly (Entry | undefined)[] {
     return this.search.cheapest(reach, filter);
   }
 

@@ -1,18 +1,22 @@
-import { priceMerit, type Entry, type Filter, type Found, type Order, type Reach } from '@eighth-mile/core';
+import type { Entry, Filter, Found, Order, Reach } from '@eighth-mile/core';
+import { LRUCache } from 'lru-cache';
 import type { Keys } from './keys';
 import { Leaders } from './leaders';
 import { searchFor, STORES_PER_SEGMENT } from './postings';
 import { Segment } from './segment';
 import type { StoreIndex } from './store-index';
 
-function runOf<Item>(byPlace: readonly Item[], segment: number): Item[] {
-  return byPlace.slice(segment * STORES_PER_SEGMENT, (segment + 1) * STORES_PER_SEGMENT);
-}
+const MOST_CHIPS_REMEMBERED = 200;
 
 /** Ask's and Map's searches, a segment at a time. */
 export class MarketSearch {
   private readonly keys: Keys;
   private segments: Segment[] = [];
+  private nothingFound: (Entry | undefined)[] = [];
+  /** Each store's cheapest for a filter with no words. The map's chips make few of these. */
+  private readonly cheapestByChips = new LRUCache<string, (Entry | undefined)[]>({
+    max: MOST_CHIPS_REMEMBERED,
+  });
 
   constructor(keys: Keys) {
     this.keys = keys;
@@ -21,28 +25,39 @@ export class MarketSearch {
   /** `parts` are in the order of the market's shelves. A segment whose stores are as they were is kept. */
   cover(parts: readonly StoreIndex[]): void {
     this.segments = Array.from({ length: Math.ceil(parts.length / STORES_PER_SEGMENT) }, (_, at) => {
-      const run = runOf(parts, at);
+      const firstPlace = at * STORES_PER_SEGMENT;
+      const run = parts.slice(firstPlace, firstPlace + STORES_PER_SEGMENT);
       const old = this.segments[at];
       const isSame = old?.parts.length === run.length && run.every((part, slot) => part === old.parts[slot]);
-      return isSame ? old : new Segment(run, this.keys);
+      return isSame ? old : new Segment(run, firstPlace, this.keys);
     });
+    this.nothingFound = parts.map(() => undefined);
+    this.cheapestByChips.clear();
   }
 
   top(reach: Reach, filter: Filter, order: Order, count: number, perStore: number): Found[] {
-    const search = searchFor(filter, this.keys);
-    const ceiling = order === 'price' ? (filter.maxPriceCents ?? Infinity) : Infinity;
-    const leaders = new Leaders(order, count, priceMerit(ceiling, null));
-    this.segments.forEach((segment, at) => segment.compete(leaders, runOf(reach, at), search, perStore));
+    const search = searchFor(filter, order, this.keys);
+    const leaders = new Leaders(search, count);
+    for (const segment of this.segments) segment.compete(leaders, reach, search, perStore);
     return leaders.found();
   }
 
-  cheapest(reach: Reach, filter: Filter): (Entry | undefined)[] {
-    const search = searchFor(filter, this.keys);
+  private findCheapest(reach: Reach, filter: Filter): (Entry | undefined)[] {
+    const search = searchFor(filter, 'price', this.keys);
+    const found = this.nothingFound.slice();
+    for (const segment of this.segments) segment.findBest(found, reach, search);
+    return found;
+  }
+
+  cheapest(reach: Reach, filter: Filter): readonly (Entry | undefined)[] {
     const { spellings, needed, refused, size, maxPriceCents, dealNeed } = filter;
-    const chips = spellings.length > 0 ? null : `${needed} ${refused} ${size} ${maxPriceCents} ${dealNeed}`;
-    const byPlace: (Entry | undefined)[] = [];
-    return byPlace.concat(
-      ...this.segments.map((segment, at) => segment.cheapest(runOf(reach, at), search, chips)),
-    );
+    if (spellings.length > 0) return this.findCheapest(reach, filter);
+    const chips = `${needed} ${refused} ${size} ${maxPriceCents} ${dealNeed}`;
+    let found = this.cheapestByChips.get(chips);
+    if (!found) {
+      const everyStore = reach.map(() => 0);
+      this.cheapestByChips.set(chips, (found = this.findCheapest(everyStore, filter)));
+    }
+    return found;
   }
 }

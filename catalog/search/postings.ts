@@ -1,7 +1,7 @@
-import { fits, type Entry, type Filter } from '@eighth-mile/core';
+import { hasMarks, priceMerit, type Entry, type Filter, type Order } from '@eighth-mile/core';
 import { addKeysOfMarks, type Keys } from './keys';
-import { ROW, type RankedEntries } from './ranked-entries';
-import { intersection, union } from './rising-lists';
+import { emptyColumns, type Columns, type RankedEntries } from './ranked-entries';
+import { Cursor, union } from './rising-lists';
 
 const SLOT_BITS = 6;
 /** More would make a search a little quicker, and a change to one store dearer. */
@@ -15,16 +15,22 @@ const numberOf = (posting: Posting): number => posting >> SLOT_BITS;
 /** A filter in keys. */
 export interface Search {
   filter: Filter;
+  order: Order;
   /** For each word, the keys of its spellings. */
   words: number[][];
   size: number | null;
+  /** No match has a higher merit. */
+  worstMerit: number;
 }
 
-export function searchFor(filter: Filter, keys: Keys): Search {
+export function searchFor(filter: Filter, order: Order, keys: Keys): Search {
+  const { spellings, size, maxPriceCents } = filter;
   return {
     filter,
-    words: filter.spellings.map((spellings) => spellings.map((word) => keys.find('words', word))),
-    size: filter.size === null ? null : keys.find('sizes', filter.size),
+    order,
+    words: spellings.map((ways) => ways.map((word) => keys.find('words', word))),
+    size: size === null ? null : keys.find('sizes', size),
+    worstMerit: order === 'price' && maxPriceCents !== null ? priceMerit(maxPriceCents, null) : Infinity,
   };
 }
 
@@ -34,13 +40,9 @@ function byMerit(stores: readonly RankedEntries[]): Posting[] {
   stores.forEach(({ entries }, slot) =>
     entries.forEach((_, own) => postings.push((own << SLOT_BITS) | slot)),
   );
-  const rows = stores.map((store) => store.rows);
-  return postings.sort((a, b) =>
-    Math.sign(
-      (rows[slotOf(a)]?.[numberOf(a) * ROW.length + ROW.merit] ?? 0) -
-        (rows[slotOf(b)]?.[numberOf(b) * ROW.length + ROW.merit] ?? 0),
-    ),
-  );
+  const merits = stores.map(({ columns }) => columns.merits);
+  const meritOf = (posting: Posting): number => merits[slotOf(posting)]?.[numberOf(posting)] ?? 0;
+  return postings.sort((a, b) => Number(meritOf(a) > meritOf(b)) - Number(meritOf(a) < meritOf(b)));
 }
 
 /** Where each key's list starts, if all are laid end to end. */
@@ -56,12 +58,26 @@ function listStarts(stores: readonly RankedEntries[], keyCount: number): Int32Ar
   return starts;
 }
 
+/** Where a search stands in one segment. */
+interface Walk {
+  search: Search;
+  lead: Int32Array;
+  otherWords: Cursor[];
+  at: number;
+}
+
+function allHave(cursors: readonly Cursor[], posting: Posting): boolean {
+  for (let at = 0; at < cursors.length; at++) if (cursors[at]?.has(posting) === false) return false;
+  return true;
+}
+
+export const NO_MORE: Posting = -1;
 const NO_POSTINGS = new Int32Array(0);
 
 /** Several stores' entries, numbered best first, with the rising list of those under each key. */
 export class Postings {
   private readonly entries: (Entry | undefined)[];
-  private readonly rows: Float64Array;
+  private readonly columns: Columns;
   private readonly starts: Int32Array;
   private readonly lists: Int32Array;
 
@@ -69,14 +85,16 @@ export class Postings {
     const merged = byMerit(stores);
     const starts = (this.starts = listStarts(stores, keyCount));
     const lists = (this.lists = new Int32Array(starts[keyCount] ?? 0));
-    const rows = (this.rows = new Float64Array(merged.length * ROW.length));
+    const { merits, marks, prices, sizes } = (this.columns = emptyColumns(merged.length));
     const ends = starts.slice();
     this.entries = merged.map((source, number) => {
       const store = stores[slotOf(source)];
       const own = numberOf(source);
       if (!store) return undefined;
-      for (let cell = 0; cell < ROW.length; cell++)
-        rows[number * ROW.length + cell] = store.rows[own * ROW.length + cell] ?? 0;
+      merits[number] = store.columns.merits[own] ?? 0;
+      marks[number] = store.columns.marks[own] ?? 0;
+      prices[number] = store.columns.prices[own] ?? 0;
+      sizes[number] = store.columns.sizes[own] ?? 0;
       for (let at = store.keyStarts[own] ?? 0; at < (store.keyStarts[own + 1] ?? 0); at++) {
         const key = store.keys[at] ?? 0;
         const end = ends[key] ?? 0;
@@ -94,33 +112,49 @@ export class Postings {
       : NO_POSTINGS;
   }
 
-  /** Best first: all that match the search, and others that `admits` turns down. */
-  candidates({ filter, words, size }: Search): Int32Array {
-    if (words.length === 0) {
-      const lists = addKeysOfMarks(filter.needed, size === null ? [] : [size]).map((key) => this.listOf(key));
-      return lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest));
-    }
-    return words
-      .map((keys) => (keys.length === 0 ? NO_POSTINGS : keys.map((key) => this.listOf(key)).reduce(union)))
-      .reduce(intersection);
+  /** Leads with the shortest list that every match is in. */
+  walk(search: Search): Walk {
+    const { filter, words, size } = search;
+    const lists =
+      words.length > 0
+        ? words.map((keys) =>
+            keys.length === 0 ? NO_POSTINGS : keys.map((key) => this.listOf(key)).reduce(union),
+          )
+        : addKeysOfMarks(filter.needed, size === null ? [] : [size]).map((key) => this.listOf(key));
+    const lead = lists.reduce((shortest, list) => (list.length < shortest.length ? list : shortest));
+    const otherWords: Cursor[] = [];
+    if (words.length > 1) for (const list of lists) if (list !== lead) otherWords.push(new Cursor(list));
+    return { search, lead, otherWords, at: 0 };
   }
 
-  admits({ filter, size }: Search, posting: Posting): boolean {
-    const { rows } = this;
-    const row = numberOf(posting) * ROW.length;
-    return (
-      (size === null || rows[row + ROW.size] === size) &&
-      fits(filter, rows[row + ROW.marks] ?? 0, rows[row + ROW.price] ?? 0)
-    );
+  /** The next best match, or `NO_MORE`. `chances` is by slot: a store with none is passed over. */
+  next(walk: Walk, chances: Int32Array, worstMerit: number): Posting {
+    const { merits, marks, prices, sizes } = this.columns;
+    const {
+      lead,
+      otherWords,
+      search: { filter, size },
+    } = walk;
+    for (let { at } = walk; at < lead.length; at++) {
+      const posting = lead[at] ?? 0;
+      const number = numberOf(posting);
+      if (chances[slotOf(posting)] === 0 || !allHave(otherWords, posting)) continue;
+      if (!hasMarks(filter, marks[number] ?? 0) || (size !== null && sizes[number] !== size)) continue;
+      if (worstMerit !== Infinity && (merits[number] ?? 0) > worstMerit) break;
+      if (filter.maxPriceCents !== null && (prices[number] ?? 0) > filter.maxPriceCents) continue;
+      walk.at = at + 1;
+      return posting;
+    }
+    return NO_MORE;
   }
 
   meritOf(posting: Posting): number {
-    return this.rows[numberOf(posting) * ROW.length + ROW.merit] ?? 0;
+    return this.columns.merits[numberOf(posting)] ?? 0;
   }
 
   entryOf(posting: Posting): Entry {
     const entry = this.entries[numberOf(posting)];
-    if (!entry) throw new RangeError(`The index has no entry ${numberOf(posting)}`);
+    if (entry === undefined) throw new RangeError(`The index has no entry ${numberOf(posting)}`);
     return entry;
   }
 }

@@ -1,4 +1,4 @@
-// Set operations on lists of whole numbers that rise.
+// Lists of whole numbers that rise.
 
 export function union(a: Int32Array, b: Int32Array): Int32Array {
   const either = new Int32Array(a.length + b.length);
@@ -14,16 +14,22 @@ export function union(a: Int32Array, b: Int32Array): Int32Array {
 
 const STRIDE = 16;
 
-export function intersection(a: Int32Array, b: Int32Array): Int32Array {
-  if (a.length > b.length) return intersection(b, a);
-  const both = new Int32Array(a.length);
-  let count = 0;
-  for (let inA = 0, inB = 0; inA < a.length; inA++) {
-    const number = a[inA] ?? 0;
-    while (inB + STRIDE < b.length && (b[inB + STRIDE] ?? 0) <= number) inB += STRIDE;
-    while (inB < b.length && (b[inB] ?? 0) < number) inB++;
-    if (inB === b.length) break;
-    if (b[inB] === number) both[count++] = number;
+/** Reads a list from start to end, once. */
+export class Cursor {
+  private readonly list: Int32Array;
+  private at = 0;
+
+  constructor(list: Int32Array) {
+    this.list = list;
   }
-  return both.subarray(0, count);
+
+  /** Ask for rising numbers only. */
+  has(number: number): boolean {
+    const { list } = this;
+    let { at } = this;
+    while (at + STRIDE < list.length && (list[at + STRIDE] ?? 0) <= number) at += STRIDE;
+    while (at < list.length && (list[at] ?? 0) < number) at++;
+    this.at = at;
+    return at < list.length && list[at] === number;
+  }
 }

@@ -38,22 +38,24 @@ export class JsonWriter {
   /** For our own punctuation and names: for a few characters, a loop beats the call into Node that `text` makes. */
   ascii(json: string): this {
     const buffer = this.makeRoom(json.length);
-    for (let at = 0; at < json.length; at++) buffer[this.end++] = json.charCodeAt(at);
+    const { end } = this;
+    for (let at = 0; at < json.length; at++) buffer[end + at] = json.charCodeAt(at);
+    this.end += json.length;
     return this;
   }
 
-  /** A rounded distance, as `String` spells it but several times sooner. */
+  /** A rounded distance under 100 miles, as `String` spells it but several times sooner. */
   miles(miles: number): this {
     const buffer = this.makeRoom(LONGEST_MILES);
-    let steps = Math.round(miles * STEPS_PER_MILE);
-    let unit = STEPS_PER_MILE;
-    while (unit * 10 <= steps) unit *= 10;
-    for (; steps > 0 || unit >= STEPS_PER_MILE; unit /= 10) {
-      if (unit === STEPS_PER_MILE / 10) buffer[this.end++] = POINT;
-      const digit = Math.floor(steps / unit);
-      buffer[this.end++] = ZERO + digit;
-      steps -= digit * unit;
-    }
+    const steps = Math.round(miles * STEPS_PER_MILE) | 0;
+    let end = this.end + (steps < 10 * STEPS_PER_MILE ? 1 : 2);
+    buffer[this.end] = ZERO + ((steps / (10 * STEPS_PER_MILE)) | 0);
+    buffer[end - 1] = ZERO + (((steps / STEPS_PER_MILE) | 0) % 10);
+    let rest = steps % STEPS_PER_MILE;
+    if (rest > 0) buffer[end++] = POINT;
+    for (; rest > 0; rest = (rest * 10) % STEPS_PER_MILE)
+      buffer[end++] = ZERO + (((rest * 10) / STEPS_PER_MILE) | 0);
+    this.end = end;
     return this;
   }
 

@@ -1,6 +1,9 @@
 import {
+  milesOf,
+  nearestFirst,
   presentCard,
   presentEntry,
+  remember,
   toParsed,
   type Card,
   type Entry,
@@ -8,7 +11,7 @@ import {
   type FoundCards,
   type FoundListing,
   type FoundMatches,
-  type FoundPin,
+  type FoundPins,
   type FoundStore,
   type Shelf,
 } from '@eighth-mile/core';
@@ -66,10 +69,24 @@ export function dealsJson({ cards, nextCursor }: FoundCards): JsonWriter {
     .text(cursorMember(nextCursor));
 }
 
-export function storesJson(pins: readonly FoundPin[]): JsonWriter {
-  return new JsonWriter().ascii('{"stores":').list(pins, (json, { shelf, distanceMi, cheapest }) => {
-    json.ascii('{').bytes(storeOf(shelf)).ascii(',"distanceMi":').miles(distanceMi).ascii(',"cheapest":');
-    (cheapest === undefined ? json.ascii('null') : writeItem(json, cheapest)).ascii('}');
+/** Room beside a list for its parts' JSON. The index keeps most of the map's lists, and this spares a look-up a pin. */
+const jsonBeside = remember((parts: readonly unknown[]) => new Array<Buffer | undefined>(parts.length));
+
+export function storesJson({ shelves, reach, cheapest }: FoundPins): JsonWriter {
+  const stores = jsonBeside(shelves);
+  const items = jsonBeside(cheapest);
+  return new JsonWriter().ascii('{"stores":').list(nearestFirst(reach), (json, place) => {
+    const shelf = shelves[place];
+    const entry = cheapest[place];
+    if (shelf === undefined) throw new RangeError(`The market has no shelf ${place}`);
+    json.ascii('{').bytes((stores[place] ??= storeOf(shelf)));
+    json.ascii(',"distanceMi":').miles(milesOf(reach[place] ?? 0));
+    if (entry === undefined) json.ascii(',"cheapest":null}');
+    else
+      json
+        .ascii(',"cheapest":{')
+        .bytes((items[place] ??= itemOf(entry)))
+        .ascii('}}');
   });
 }
 

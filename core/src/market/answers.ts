@@ -20,6 +20,7 @@ import { findDeals, findEntry, findListing, findMatches, findPins, findStore } f
 import type { MarketView } from './market-view';
 import { presentCard, presentEntry } from './present';
 import type { Found } from './ranking';
+import { shelvesIn } from './reach';
 
 function toMatch({ entry, distanceMi }: Found): Match {
   return { ...presentEntry(entry), store: entry.shelf.store, distanceMi };
@@ -48,12 +49,12 @@ export class Answers {
   }
 
   stores(request: StoresRequest, now: Instant): StoresReply {
+    const { shelves, reach, cheapest } = findPins(this.marketAt(now), request, now);
     return {
-      stores: findPins(this.marketAt(now), request, now).map(({ shelf, distanceMi, cheapest }) => ({
-        ...shelf.store,
-        distanceMi,
-        cheapest: cheapest ? presentEntry(cheapest) : null,
-      })),
+      stores: shelvesIn(reach, shelves).map(({ shelf, place, distanceMi }) => {
+        const entry = cheapest[place];
+        return { ...shelf.store, distanceMi, cheapest: entry ? presentEntry(entry) : null };
+      }),
     };
   }
 

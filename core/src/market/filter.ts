@@ -1,6 +1,5 @@
 import { TRAITS, type ItemFacts } from '../items';
 import { CATEGORIES, type DealType } from '../model';
-import type { Cents } from '../money';
 import { ANYTHING, type Question } from '../questions';
 import { isRunningNow, type Saving } from './pricing';
 import { showing, type Entry } from './shelf';
@@ -56,15 +55,16 @@ export function filterOf(question: Question, spellings: Filter['spellings']): Fi
 
 export const PLAIN_SEARCH = filterOf(ANYTHING, []);
 
-export function fits({ needed, refused, maxPriceCents }: Filter, marks: Marks, price: Cents): boolean {
-  return (marks & needed) === needed && (marks & refused) === 0 && price <= (maxPriceCents ?? price);
+export function hasMarks({ needed, refused }: Filter, marks: Marks): boolean {
+  return (marks & needed) === needed && (marks & refused) === 0;
 }
 
 /** Everything but the deal, which `withDeal` judges. */
 export function matches({ rankable, priceCents, record: { facts, words } }: Entry, filter: Filter): boolean {
   return (
     rankable &&
-    fits(filter, marksOf(facts), priceCents) &&
+    hasMarks(filter, marksOf(facts)) &&
+    (filter.maxPriceCents === null || priceCents <= filter.maxPriceCents) &&
     (filter.size === null || facts.size === filter.size) &&
     filter.spellings.every((spellings) => spellings.some((word) => words.includes(word)))
   );

@@ -20,7 +20,7 @@ import type { Feed, MarketView } from './market-view';
 import { pageOf } from './paging';
 import { isRunningNow } from './pricing';
 import { compareFound, ORDER_OF_INTENT, type Found } from './ranking';
-import { narrowed, nearestFirst, OUT_OF_REACH, reachOf, type Reach } from './reach';
+import { OUT_OF_REACH, reachOf, shelvesIn, type Reach } from './reach';
 import { showing, type Entry, type Shelf } from './shelf';
 import { spellingsOf } from './spelling';
 
@@ -39,10 +39,11 @@ export interface FoundStore extends FoundCards {
   shelf: Shelf;
 }
 
-export interface FoundPin {
-  shelf: Shelf;
-  distanceMi: number;
-  cheapest: Entry | undefined;
+/** Three lists by place. Each shelf in reach has a pin. */
+export interface FoundPins {
+  shelves: readonly Shelf[];
+  reach: Reach;
+  cheapest: readonly (Entry | undefined)[];
 }
 
 export interface FoundListing {
@@ -86,10 +87,9 @@ function openAt(shelves: readonly Shelf[], now: Instant): boolean[] {
 function wantedBy({ stores, openNow }: Question, reach: Reach, { shelves }: MarketView, now: Instant): Reach {
   if (!stores && !openNow) return reach;
   const open = openNow ? openAt(shelves, now) : null;
-  return narrowed(
-    reach,
-    (place) => open?.[place] !== false && (stores?.ids.includes(shelves[place]?.store.id ?? '') ?? true),
-  );
+  const isWanted = (place: number): boolean =>
+    open?.[place] !== false && (stores?.ids.includes(shelves[place]?.store.id ?? '') ?? true);
+  return reach.map((steps, place) => (isWanted(place) ? steps : OUT_OF_REACH));
 }
 
 export function findMatches(market: MarketView, request: AskRequest, now: Instant): FoundMatches {
@@ -100,12 +100,14 @@ export function findMatches(market: MarketView, request: AskRequest, now: Instan
   const results = market.top(reach, filter, order, RESULT_COUNT, order === 'soonest' ? 1 : RESULT_COUNT);
 
   const leader = results[0]?.entry.shelf;
-  const oneStore = results.length === RESULT_COUNT && results.every(({ entry }) => entry.shelf === leader);
-  const others = oneStore && narrowed(reach, (place) => market.shelves[place] !== leader);
-  return { question, results, nextStore: others ? market.top(others, filter, order, 1, 1)[0] : undefined };
+  if (!leader || results.length < RESULT_COUNT || results.some(({ entry }) => entry.shelf !== leader))
+    return { question, results, nextStore: undefined };
+  const others = reach.slice();
+  others[market.shelves.indexOf(leader)] = OUT_OF_REACH;
+  return { question, results, nextStore: market.top(others, filter, order, 1, 1)[0] };
 }
 
-export function findPins(market: MarketView, request: StoresRequest, now: Instant): FoundPin[] {
+export function findPins(market: MarketView, request: StoresRequest, now: Instant): FoundPins {
   const asked = request.q === undefined ? ANYTHING : understand(market, request.q);
   const filter = filterFor(market, {
     ...asked,
@@ -116,11 +118,9 @@ export function findPins(market: MarketView, request: StoresRequest, now: Instan
   const reach = reachOf(market.shelves, request);
   const wanted = wantedBy(asked, reach, market, now);
   const cheapest = market.cheapest(wanted, filter);
-  return nearestFirst(reach, market.shelves).map(({ shelf, place, distanceMi }) => ({
-    shelf,
-    distanceMi,
-    cheapest: wanted[place] === OUT_OF_REACH ? undefined : cheapest[place],
-  }));
+  const ifWanted = (entry: Entry | undefined, place: number): Entry | undefined =>
+    wanted[place] === OUT_OF_REACH ? undefined : entry;
+  return { shelves: market.shelves, reach, cheapest: wanted === reach ? cheapest : cheapest.map(ifWanted) };
 }
 
 function pageOfCards(market: MarketView, reach: Reach, feed: Feed, request: PageRequest): FoundCards {
@@ -161,7 +161,7 @@ const entriesByProduct = remember(({ entries }: Shelf) =>
 
 function elsewhere({ shelves }: MarketView, { record, shelf }: Entry, area: Area): Found[] {
   const found: Found[] = [];
-  for (const { shelf: other, distanceMi } of nearestFirst(reachOf(shelves, area), shelves)) {
+  for (const { shelf: other, distanceMi } of shelvesIn(reachOf(shelves, area), shelves)) {
     const entries = entriesByProduct(other).get(record.productId);
     if (!entries || other.store.id === shelf.store.id) continue;
     for (const entry of entries) found.push({ entry, distanceMi });

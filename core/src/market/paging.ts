@@ -1,7 +1,7 @@
 import { ApiError, type PageRequest } from '../api';
 import { remember } from '../remember';
 import { hashText } from './hash';
-import { OUT_OF_REACH, STEPS_PER_MILE, type Reach } from './reach';
+import { OUT_OF_REACH, type Reach } from './reach';
 import type { Shelf } from './shelf';
 
 export const DEFAULT_PAGE_SIZE = 30;
@@ -24,9 +24,8 @@ export function pageOf(
 ): Page {
   const stamps = stampsOf(shelves);
   let sum = hashText(listName) | 0;
-  reach.forEach((miles, place) => {
-    if (miles !== OUT_OF_REACH)
-      sum = (sum + Math.imul(stamps[place] ?? 0, (miles * (2 * STEPS_PER_MILE)) | 1)) | 0;
+  reach.forEach((steps, place) => {
+    if (steps !== OUT_OF_REACH) sum = (sum + Math.imul(stamps[place] ?? 0, 2 * steps + 1)) | 0;
   });
   const stamp = sum >>> 0;
 

@@ -4,7 +4,7 @@ import { compareCards, dealCards } from './cards';
 import { matches, withDeal, type Filter } from './filter';
 import type { MarketView } from './market-view';
 import { compareEntries, compareFound, compareIds, type Order } from './ranking';
-import { nearestFirst, OUT_OF_REACH } from './reach';
+import { shelvesIn, OUT_OF_REACH } from './reach';
 import { retiredEntry, shelve, type Entry, type Shelf } from './shelf';
 import type { StoreStock } from './stock';
 
@@ -34,7 +34,7 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
     shelfOf: (storeId) => shelves.find(({ store }) => store.id === storeId),
     shelves,
     top: (reach, filter, order, count, perStore) =>
-      nearestFirst(reach, shelves)
+      shelvesIn(reach, shelves)
         .flatMap(({ shelf, distanceMi }) =>
           matchesOn(shelf, filter, order)
             .slice(0, perStore)
@@ -47,7 +47,7 @@ export function plainMarket(stocks: readonly StoreStock[], now: Instant): Market
         reach[place] === OUT_OF_REACH ? undefined : matchesOn(shelf, filter, 'price')[0],
       ),
     cards: (reach, { category, sort }, offset, count) =>
-      nearestFirst(reach, shelves)
+      shelvesIn(reach, shelves)
         .flatMap(({ shelf, distanceMi }) => dealCards(shelf, category).map((card) => ({ card, distanceMi })))
         .sort(compareCards(sort))
         .slice(offset, offset + count),

@@ -3,12 +3,14 @@ import { directionOf, milesAcross } from '../geo/distance';
 import { remember } from '../remember';
 import type { Shelf } from './shelf';
 
-/** The miles to each of the market's shelves, by its place among them. Those left out are `OUT_OF_REACH`. */
-export type Reach = readonly number[];
-export const OUT_OF_REACH = Infinity;
-
-/** Distances are rounded before they are compared, so that the phone can break a tie as the server does. */
+/** Distances are rounded to whole steps before they are compared, so that the phone can break a tie as the server does. */
 export const STEPS_PER_MILE = 10_000;
+export type Steps = number;
+export const milesOf = (steps: Steps): number => steps / STEPS_PER_MILE;
+
+/** How far each of the market's shelves is, by its place among them. Those left out are `OUT_OF_REACH`. */
+export type Reach = readonly Steps[];
+export const OUT_OF_REACH = -1;
 
 /** Side by side in memory, since each request reads them all. */
 const directionsOf = remember((shelves: readonly Shelf[]) =>
@@ -18,20 +20,31 @@ const directionsOf = remember((shelves: readonly Shelf[]) =>
 export function reachOf(shelves: readonly Shelf[], area: Area): Reach {
   const directions = directionsOf(shelves);
   const [x, y, z] = directionOf(area);
-  const reach: number[] = [];
-  for (let at = 0; at < directions.length; at += 3) {
+  return shelves.map((_, place) => {
     const miles = milesAcross(
-      x - (directions[at] ?? NaN),
-      y - (directions[at + 1] ?? NaN),
-      z - (directions[at + 2] ?? NaN),
+      x - (directions[3 * place] ?? NaN),
+      y - (directions[3 * place + 1] ?? NaN),
+      z - (directions[3 * place + 2] ?? NaN),
     );
-    reach.push(miles <= area.radiusMi ? Math.round(miles * STEPS_PER_MILE) / STEPS_PER_MILE : OUT_OF_REACH);
-  }
-  return reach;
+    return miles <= area.radiusMi ? Math.round(miles * STEPS_PER_MILE) | 0 : OUT_OF_REACH;
+  });
 }
 
-export function narrowed(reach: Reach, isWanted: (place: number) => boolean): Reach {
-  return reach.map((miles, place) => (miles !== OUT_OF_REACH && isWanted(place) ? miles : OUT_OF_REACH));
+/** The places in reach. Of two as near, the earlier comes first. */
+export function nearestFirst(reach: Reach): number[] {
+  // Distance and place as one number, which sorts with no comparison to call.
+  const keys = new Float64Array(reach.length);
+  let count = 0;
+  reach.forEach((steps, place) => {
+    if (steps !== OUT_OF_REACH) keys[count++] = steps * reach.length + place;
+  });
+  keys.subarray(0, count).sort();
+  const places: number[] = [];
+  for (let at = 0; at < count; at++) {
+    const key = keys[at] ?? 0;
+    places.push((key - Math.floor(key / reach.length) * reach.length) | 0);
+  }
+  return places;
 }
 
 export interface NearShelf {
@@ -40,18 +53,10 @@ export interface NearShelf {
   distanceMi: number;
 }
 
-/** Of two as near, the one with the earlier place comes first. */
-export function nearestFirst(reach: Reach, shelves: readonly Shelf[]): NearShelf[] {
-  // Distance and place as one number, which sorts with no comparison to call.
-  const keys: number[] = [];
-  reach.forEach((miles, place) => {
-    if (miles !== OUT_OF_REACH) keys.push(Math.round(miles * STEPS_PER_MILE) * reach.length + place);
-  });
-  const near: NearShelf[] = [];
-  for (const key of new Float64Array(keys).sort()) {
-    const place = key - Math.floor(key / reach.length) * reach.length;
+/** Nearest first. */
+export function shelvesIn(reach: Reach, shelves: readonly Shelf[]): NearShelf[] {
+  return nearestFirst(reach).flatMap((place) => {
     const shelf = shelves[place];
-    if (shelf !== undefined) near.push({ shelf, place, distanceMi: reach[place] ?? OUT_OF_REACH });
-  }
-  return near;
+    return shelf ? { shelf, place, distanceMi: milesOf(reach[place] ?? 0) } : [];
+  });
 }
