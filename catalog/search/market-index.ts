@@ -50,15 +50,11 @@ export class MarketIndex implements MarketView {
     return this;
   }
 
-  /** Whether the index is whole and its prices are those of `now`, if nobody has written since it was built. */
-  holdsAt(now: Instant): boolean {
-    return this.valid.dataVersion !== -1 && this.valid.from <= now && now < this.valid.until;
-  }
-
   /** Rebuilds at most `most` stores, and says whether that was all. */
   catchUp(now: Instant, most: number): boolean {
     const dataVersion = this.dataVersion.get() ?? -1;
-    if (dataVersion === this.valid.dataVersion && this.holdsAt(now)) return true;
+    if (dataVersion === this.valid.dataVersion && this.valid.from <= now && now < this.valid.until)
+      return true;
 
     const revisions = visibleRevisions(this.db);
     for (const id of this.stores.keys()) if (!revisions.has(id)) this.replace(id, null);

@@ -54,9 +54,13 @@ export function fromIso(text: string): Instant | null {
   return time.isValid ? time.toMillis() : null;
 }
 
-/** "2027-01-06" */
+const dateByDay = new Map<Day, string>();
+
+/** "2027-01-06". Remembered, since a year of history asks for 365. */
 export function dateOfDay(day: Day): string {
-  return toIso(day * DAY_MS).slice(0, 10);
+  let date = dateByDay.get(day);
+  if (date === undefined) dateByDay.set(day, (date = toIso(day * DAY_MS).slice(0, 10)));
+  return date;
 }
 
 export function dayOfDate(date: string): Day {

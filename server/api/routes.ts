@@ -4,13 +4,16 @@ import {
   findMatches,
   findPins,
   findStore,
+  historyOf,
   toIso,
   type HealthReply,
   type Instant,
+  type MarketView,
 } from '@eighth-mile/core';
-import { Router, type Request, type RequestHandler } from 'express';
+import { Router, type Response } from 'express';
 import { lastCollectedAt } from '../../catalog/store-reads';
 import type { ServedMarket } from '../served-market';
+import { inTurns } from './in-turns';
 import type { JsonWriter } from './json-writer';
 import { askJson, dealsJson, listingJson, plainJson, storeJson, storesJson } from './reply-json';
 import {
@@ -22,57 +25,75 @@ import {
   readStoresRequest,
 } from './requests';
 
-type Answer = (market: ServedMarket, request: Request<{ id: string }>, now: Instant) => JsonWriter;
+interface Moment {
+  market: ServedMarket;
+  view: MarketView;
+  now: Instant;
+}
+
+function sentAs<Found>(
+  write: (found: Found) => JsonWriter,
+): (found: Found, response: Response, moment: Moment) => void {
+  return (found, response, { market }) => {
+    const json = write(found).ascii(market.sample ? ',"sample":true}' : '}');
+    response.type('json').send(json.written());
+    if (response.writableFinished) json.release();
+    else response.on('finish', () => json.release());
+  };
+}
+
+function healthOf({ market, view }: Moment): HealthReply {
+  const collectedAt = lastCollectedAt(market.db);
+  return {
+    sample: market.sample,
+    stores: view.shelves.length,
+    lastCollectedAt: collectedAt === null ? null : toIso(collectedAt),
+  };
+}
 
 export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
-  const reply =
-    (answer: Answer): RequestHandler<{ id: string }> =>
-    (request, response) => {
-      const market = currentMarket();
-      const json = answer(market, request, clock()).ascii(market.sample ? ',"sample":true}' : '}');
-      response.on('finish', () => json.release());
-      response.type('json').send(json.written());
-    };
+  const reply = inTurns((): Moment => {
+    const [market, now] = [currentMarket(), clock()];
+    return { market, view: market.index.at(now), now };
+  });
 
   return Router()
     .post(
       '/ask',
-      reply(({ viewAt }, { body }, now) => askJson(findMatches(viewAt(now), readAskRequest(body), now))),
+      reply(({ view, now }, { body }) => findMatches(view, readAskRequest(body), now), sentAs(askJson)),
     )
     .get(
       '/deals',
-      reply(({ viewAt }, { query }, now) => dealsJson(findDeals(viewAt(now), readDealsRequest(query)))),
+      reply(({ view }, { query }) => findDeals(view, readDealsRequest(query)), sentAs(dealsJson)),
     )
     .get(
       '/stores',
-      reply(({ viewAt }, { query }, now) => storesJson(findPins(viewAt(now), readStoresRequest(query), now))),
+      reply(({ view, now }, { query }) => findPins(view, readStoresRequest(query), now), sentAs(storesJson)),
     )
     .get(
       '/stores/:id',
-      reply(({ viewAt }, { params, query }, now) =>
-        storeJson(findStore(viewAt(now), { id: params.id, ...readPageRequest(query) })),
+      reply(
+        ({ view }, { params: { id }, query }) => findStore(view, { id, ...readPageRequest(query) }),
+        sentAs(storeJson),
       ),
     )
     .get(
       '/listings/:id',
-      reply(({ viewAt }, { params, query }, now) =>
-        listingJson(findListing(viewAt(now), readListingRequest(params.id, query), now)),
+      reply(
+        ({ view, now }, { params: { id }, query }) => findListing(view, readListingRequest(id, query), now),
+        sentAs(listingJson),
       ),
     )
     .get(
       '/listings/:id/history',
-      reply(({ answers }, { params, query }, now) =>
-        plainJson(answers.history({ id: params.id, ...readHistoryRange(query) }, now)),
+      reply(
+        ({ view, now }, { params: { id }, query }) =>
+          historyOf(view, { id, ...readHistoryRange(query) }, now),
+        sentAs(plainJson),
       ),
     )
-    .get('/health', (_request, response) => {
-      const { db, viewAt, sample } = currentMarket();
-      const collectedAt = lastCollectedAt(db);
-      const stores = viewAt(clock()).shelves.length;
-      response.json({
-        sample,
-        stores,
-        lastCollectedAt: collectedAt === null ? null : toIso(collectedAt),
-      } satisfies HealthReply);
-    });
+    .get(
+      '/health',
+      reply(healthOf, (health, response) => response.json(health)),
+    );
 }

@@ -26,6 +26,12 @@ function toMatch({ entry, distanceMi }: Found): Match {
   return { ...presentEntry(entry), store: entry.shelf.store, distanceMi };
 }
 
+export function historyOf(market: MarketView, { id, range }: HistoryRequest, now: Instant): HistoryReply {
+  const entry = findEntry(market, id, now);
+  const { lowestEver } = presentEntry(entry);
+  return { ...describeHistory(id, entry.record.history, range, entry.shelf.today), lowestEver };
+}
+
 /** What each request is answered with, whichever view of the market does the looking. */
 export class Answers {
   private readonly marketAt: (now: Instant) => MarketView;
@@ -74,9 +80,7 @@ export class Answers {
     };
   }
 
-  history({ id, range }: HistoryRequest, now: Instant): HistoryReply {
-    const entry = findEntry(this.marketAt(now), id, now);
-    const { lowestEver } = presentEntry(entry);
-    return { ...describeHistory(id, entry.record.history, range, entry.shelf.today), lowestEver };
+  history(request: HistoryRequest, now: Instant): HistoryReply {
+    return historyOf(this.marketAt(now), request, now);
   }
 }
