@@ -1,6 +1,7 @@
 import { STEPS_PER_MILE } from '@eighth-mile/core';
+import { GrowingBytes } from './growing-bytes';
+import type { KeptJson, Piece } from './kept-json';
 
-const FIRST_CAPACITY = 1 << 16;
 const MOST_SPARES = 8;
 const ZERO = '0'.charCodeAt(0);
 const POINT = '.'.charCodeAt(0);
@@ -11,27 +12,28 @@ const LONGEST_MILES = 16;
 const spares: Buffer[] = [];
 
 /** Puts a reply together from pieces of JSON. */
-export class JsonWriter {
-  private buffer = spares.pop() ?? Buffer.allocUnsafeSlow(FIRST_CAPACITY);
-  private end = 0;
+export class JsonWriter extends GrowingBytes {
+  readonly kept: KeptJson;
 
-  private makeRoom(length: number): Buffer {
-    if (this.end + length > this.buffer.length) {
-      const larger = Buffer.allocUnsafeSlow(2 * (this.end + length));
-      this.buffer.copy(larger, 0, 0, this.end);
-      this.buffer = larger;
-    }
-    return this.buffer;
+  constructor(kept: KeptJson) {
+    super(spares.pop());
+    this.kept = kept;
   }
 
-  bytes(piece: Uint8Array): this {
-    this.makeRoom(piece.length).set(piece, this.end);
-    this.end += piece.length;
+  piece(piece: Piece): this {
+    const bytes = this.kept.bytesOf(piece);
+    this.makeRoom(bytes.length).set(bytes, this.end);
+    this.end += bytes.length;
     return this;
   }
 
+  /** The members of what `present` makes of the part, with no braces around them. */
+  members<Part extends object>(part: Part, present: (part: Part) => object): this {
+    return this.piece(this.kept.pieceOf(part, present));
+  }
+
   text(json: string): this {
-    this.end += this.makeRoom(Buffer.byteLength(json)).write(json, this.end);
+    this.addText(json);
     return this;
   }
 

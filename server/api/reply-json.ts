@@ -1,11 +1,9 @@
+// Each reply here must agree with that of core's `Answers`. It is left without its last brace, for the sample mark.
 import {
   milesOf,
-  nearestFirst,
   presentCard,
   presentEntry,
-  remember,
   toParsed,
-  type Card,
   type Entry,
   type Found,
   type FoundCards,
@@ -14,101 +12,89 @@ import {
   type FoundPins,
   type FoundStore,
   type Shelf,
+  type Store,
 } from '@eighth-mile/core';
-import { JsonWriter } from './json-writer';
+import type { JsonWriter } from './json-writer';
+import { membersOf } from './kept-json';
 
-// Writing JSON costs more than finding the answer, so each part that the index keeps is written once.
-// Each reply here must agree with that of core's `Answers`. It is left open, for the sample mark.
-
-const MOST_BYTES_KEPT = 16 << 20;
-
-/** An object's JSON without its braces. */
-const membersOf = (value: object): string => JSON.stringify(value).slice(1, -1);
-
-/** Starts afresh when it has written too much, since a client may ask for every part there is. */
-function writtenOnce<Part extends object>(present: (part: Part) => object): (part: Part) => Buffer {
-  let known = new WeakMap<Part, Buffer>();
-  let kept = 0;
-  return (part) => {
-    let members = known.get(part);
-    if (members !== undefined) return members;
-    if (kept > MOST_BYTES_KEPT) [known, kept] = [new WeakMap(), 0];
-    known.set(part, (members = Buffer.from(membersOf(present(part)))));
-    kept += members.length;
-    return members;
-  };
-}
-
-const storeOf = writtenOnce(({ store }: Shelf) => store);
-const itemOf = writtenOnce<Entry>(presentEntry);
-const cardOf = writtenOnce<Card>(presentCard);
+const storeOf = ({ store }: Shelf): Store => store;
+const cursorMember = (cursor: string | null): string => `,"nextCursor":${JSON.stringify(cursor)}`;
 
 function writeItem(json: JsonWriter, entry: Entry): JsonWriter {
-  return json.ascii('{').bytes(itemOf(entry)).ascii('}');
+  return json.ascii('{').members(entry, presentEntry).ascii('}');
+}
+
+function writeOpenItemAndStore(json: JsonWriter, entry: Entry): JsonWriter {
+  return json
+    .ascii('{')
+    .members(entry, presentEntry)
+    .ascii(',"store":{')
+    .members(entry.shelf, storeOf)
+    .ascii('}');
 }
 
 function writeMatch(json: JsonWriter, { entry, distanceMi }: Found): JsonWriter {
-  json.ascii('{').bytes(itemOf(entry)).ascii(',"store":{').bytes(storeOf(entry.shelf));
-  return json.ascii('},"distanceMi":').miles(distanceMi).ascii('}');
+  return writeOpenItemAndStore(json, entry).ascii(',"distanceMi":').miles(distanceMi).ascii('}');
 }
 
-export function askJson({ question, results, nextStore }: FoundMatches): JsonWriter {
-  const json = new JsonWriter().text(`{"parsed":${JSON.stringify(toParsed(question))},"results":`);
+export function writeMatches(json: JsonWriter, { question, results, nextStore }: FoundMatches): JsonWriter {
+  json.text(`{"parsed":${JSON.stringify(toParsed(question))},"results":`);
   json.list(results, writeMatch).ascii(',"nextStore":');
   return nextStore ? writeMatch(json, nextStore) : json.ascii('null');
 }
 
-const cursorMember = (cursor: string | null): string => `,"nextCursor":${JSON.stringify(cursor)}`;
-
-export function dealsJson({ cards, nextCursor }: FoundCards): JsonWriter {
-  return new JsonWriter()
+export function writeDeals(json: JsonWriter, { cards, nextCursor }: FoundCards): JsonWriter {
+  return json
     .ascii('{"deals":')
-    .list(cards, (json, { card, distanceMi }) =>
-      json.ascii('{').bytes(cardOf(card)).ascii(',"distanceMi":').miles(distanceMi).ascii('}'),
+    .list(cards, (_, { card, distanceMi }) =>
+      json.ascii('{').members(card, presentCard).ascii(',"distanceMi":').miles(distanceMi).ascii('}'),
     )
     .text(cursorMember(nextCursor));
 }
 
-/** Room beside a list for its parts' JSON. The index keeps most of the map's lists, and this spares a look-up a pin. */
-const jsonBeside = remember((parts: readonly unknown[]) => new Array<Buffer | undefined>(parts.length));
-
-export function storesJson({ shelves, reach, cheapest }: FoundPins): JsonWriter {
-  const stores = jsonBeside(shelves);
-  const items = jsonBeside(cheapest);
-  return new JsonWriter().ascii('{"stores":').list(nearestFirst(reach), (json, place) => {
+export function writePins(json: JsonWriter, { places, shelves, reach, cheapest }: FoundPins): JsonWriter {
+  const { kept } = json;
+  const stores = kept.beside(shelves);
+  const items = kept.beside(cheapest);
+  // In a loop of their own, the look-ups wait for memory side by side.
+  for (const place of places) {
     const shelf = shelves[place];
     const entry = cheapest[place];
-    if (shelf === undefined) throw new RangeError(`The market has no shelf ${place}`);
-    json.ascii('{').bytes((stores[place] ??= storeOf(shelf)));
-    json.ascii(',"distanceMi":').miles(milesOf(reach[place] ?? 0));
-    if (entry === undefined) json.ascii(',"cheapest":null}');
-    else
-      json
-        .ascii(',"cheapest":{')
-        .bytes((items[place] ??= itemOf(entry)))
-        .ascii('}}');
+    if (shelf !== undefined) stores[place] ??= kept.pieceOf(shelf, storeOf);
+    if (entry !== undefined) items[place] ??= kept.pieceOf(entry, presentEntry);
+  }
+  return json.ascii('{"stores":').list(places, (_, place) => {
+    const store = stores[place];
+    const item = items[place];
+    if (store === undefined) throw new RangeError(`The market has no shelf ${place}`);
+    json
+      .ascii('{')
+      .piece(store)
+      .ascii(',"distanceMi":')
+      .miles(milesOf(reach[place] ?? 0));
+    if (item === undefined) json.ascii(',"cheapest":null}');
+    else json.ascii(',"cheapest":{').piece(item).ascii('}}');
   });
 }
 
-export function storeJson({ shelf, cards, nextCursor }: FoundStore): JsonWriter {
-  return new JsonWriter()
+export function writeStore(json: JsonWriter, { shelf, cards, nextCursor }: FoundStore): JsonWriter {
+  return json
     .ascii('{"store":{')
-    .bytes(storeOf(shelf))
+    .members(shelf, storeOf)
     .ascii('},"deals":')
-    .list(cards, (json, { card }) => json.ascii('{').bytes(cardOf(card)).ascii('}'))
+    .list(cards, (_, { card }) => json.ascii('{').members(card, presentCard).ascii('}'))
     .text(cursorMember(nextCursor));
 }
 
-export function listingJson({ entry, elsewhere, sameDeal, sameDealCount }: FoundListing): JsonWriter {
-  const json = new JsonWriter()
-    .ascii('{')
-    .bytes(itemOf(entry))
-    .ascii(',"store":{')
-    .bytes(storeOf(entry.shelf));
-  json.ascii('},"elsewhere":').list(elsewhere, writeMatch);
-  return json.ascii(',"sameDeal":').list(sameDeal, writeItem).ascii(`,"sameDealCount":${sameDealCount}`);
+export function writeListing(json: JsonWriter, found: FoundListing): JsonWriter {
+  return writeOpenItemAndStore(json, found.entry)
+    .ascii(',"elsewhere":')
+    .list(found.elsewhere, writeMatch)
+    .ascii(',"sameDeal":')
+    .list(found.sameDeal, writeItem)
+    .ascii(`,"sameDealCount":${found.sameDealCount}`);
 }
 
-export function plainJson(reply: object): JsonWriter {
-  return new JsonWriter().ascii('{').text(membersOf(reply));
+export function writePlain(json: JsonWriter, reply: object): JsonWriter {
+  return json.ascii('{').text(membersOf(reply));
 }

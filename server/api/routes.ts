@@ -14,8 +14,9 @@ import { Router, type Response } from 'express';
 import { lastCollectedAt } from '../../catalog/store-reads';
 import type { ServedMarket } from '../served-market';
 import { inTurns } from './in-turns';
-import type { JsonWriter } from './json-writer';
-import { askJson, dealsJson, listingJson, plainJson, storeJson, storesJson } from './reply-json';
+import { JsonWriter } from './json-writer';
+import { KeptJson } from './kept-json';
+import { writeMatches, writeDeals, writeListing, writePlain, writeStore, writePins } from './reply-json';
 import {
   readAskRequest,
   readDealsRequest,
@@ -28,14 +29,15 @@ import {
 interface Moment {
   market: ServedMarket;
   view: MarketView;
+  kept: KeptJson;
   now: Instant;
 }
 
 function sentAs<Found>(
-  write: (found: Found) => JsonWriter,
+  write: (json: JsonWriter, found: Found) => JsonWriter,
 ): (found: Found, response: Response, moment: Moment) => void {
-  return (found, response, { market }) => {
-    const json = write(found).ascii(market.sample ? ',"sample":true}' : '}');
+  return (found, response, { market, kept }) => {
+    const json = write(new JsonWriter(kept), found).ascii(market.sample ? ',"sample":true}' : '}');
     response.type('json').send(json.written());
     if (response.writableFinished) json.release();
     else response.on('finish', () => json.release());
@@ -52,36 +54,39 @@ function healthOf({ market, view }: Moment): HealthReply {
 }
 
 export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
+  let kept = new KeptJson();
   const reply = inTurns((): Moment => {
     const [market, now] = [currentMarket(), clock()];
-    return { market, view: market.index.at(now), now };
+    const view = market.index.at(now);
+    if (kept.isTooLargeFor(view.shelves.length)) kept = new KeptJson();
+    return { market, view, kept, now };
   });
 
   return Router()
     .post(
       '/ask',
-      reply(({ view, now }, { body }) => findMatches(view, readAskRequest(body), now), sentAs(askJson)),
+      reply(({ view, now }, { body }) => findMatches(view, readAskRequest(body), now), sentAs(writeMatches)),
     )
     .get(
       '/deals',
-      reply(({ view }, { query }) => findDeals(view, readDealsRequest(query)), sentAs(dealsJson)),
+      reply(({ view }, { query }) => findDeals(view, readDealsRequest(query)), sentAs(writeDeals)),
     )
     .get(
       '/stores',
-      reply(({ view, now }, { query }) => findPins(view, readStoresRequest(query), now), sentAs(storesJson)),
+      reply(({ view, now }, { query }) => findPins(view, readStoresRequest(query), now), sentAs(writePins)),
     )
     .get(
       '/stores/:id',
       reply(
         ({ view }, { params: { id }, query }) => findStore(view, { id, ...readPageRequest(query) }),
-        sentAs(storeJson),
+        sentAs(writeStore),
       ),
     )
     .get(
       '/listings/:id',
       reply(
         ({ view, now }, { params: { id }, query }) => findListing(view, readListingRequest(id, query), now),
-        sentAs(listingJson),
+        sentAs(writeListing),
       ),
     )
     .get(
@@ -89,7 +94,7 @@ export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instan
       reply(
         ({ view, now }, { params: { id }, query }) =>
           historyOf(view, { id, ...readHistoryRange(query) }, now),
-        sentAs(plainJson),
+        sentAs(writePlain),
       ),
     )
     .get(

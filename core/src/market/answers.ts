@@ -55,9 +55,9 @@ export class Answers {
   }
 
   stores(request: StoresRequest, now: Instant): StoresReply {
-    const { shelves, reach, cheapest } = findPins(this.marketAt(now), request, now);
+    const { places, shelves, reach, cheapest } = findPins(this.marketAt(now), request, now);
     return {
-      stores: shelvesIn(reach, shelves).map(({ shelf, place, distanceMi }) => {
+      stores: shelvesIn(reach, shelves, places).map(({ shelf, place, distanceMi }) => {
         const entry = cheapest[place];
         return { ...shelf.store, distanceMi, cheapest: entry ? presentEntry(entry) : null };
       }),

@@ -20,7 +20,7 @@ import type { Feed, MarketView } from './market-view';
 import { pageOf } from './paging';
 import { isRunningNow } from './pricing';
 import { compareFound, ORDER_OF_INTENT, type Found } from './ranking';
-import { OUT_OF_REACH, reachOf, shelvesIn, type Reach } from './reach';
+import { nearestFirst, OUT_OF_REACH, reachOf, shelvesIn, type Reach } from './reach';
 import { showing, type Entry, type Shelf } from './shelf';
 import { spellingsOf } from './spelling';
 
@@ -39,8 +39,9 @@ export interface FoundStore extends FoundCards {
   shelf: Shelf;
 }
 
-/** Three lists by place. Each shelf in reach has a pin. */
 export interface FoundPins {
+  /** Those with a pin, nearest first. The other three lists are by place. */
+  places: number[];
   shelves: readonly Shelf[];
   reach: Reach;
   cheapest: readonly (Entry | undefined)[];
@@ -120,7 +121,12 @@ export function findPins(market: MarketView, request: StoresRequest, now: Instan
   const cheapest = market.cheapest(wanted, filter);
   const ifWanted = (entry: Entry | undefined, place: number): Entry | undefined =>
     wanted[place] === OUT_OF_REACH ? undefined : entry;
-  return { shelves: market.shelves, reach, cheapest: wanted === reach ? cheapest : cheapest.map(ifWanted) };
+  return {
+    places: nearestFirst(reach),
+    shelves: market.shelves,
+    reach,
+    cheapest: wanted === reach ? cheapest : cheapest.map(ifWanted),
+  };
 }
 
 function pageOfCards(market: MarketView, reach: Reach, feed: Feed, request: PageRequest): FoundCards {

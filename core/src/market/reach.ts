@@ -53,10 +53,15 @@ export interface NearShelf {
   distanceMi: number;
 }
 
-/** Nearest first. */
-export function shelvesIn(reach: Reach, shelves: readonly Shelf[]): NearShelf[] {
-  return nearestFirst(reach).flatMap((place) => {
+export function shelvesIn(
+  reach: Reach,
+  shelves: readonly Shelf[],
+  places = nearestFirst(reach),
+): NearShelf[] {
+  const near: NearShelf[] = [];
+  for (const place of places) {
     const shelf = shelves[place];
-    return shelf ? { shelf, place, distanceMi: milesOf(reach[place] ?? 0) } : [];
-  });
+    if (shelf !== undefined) near.push({ shelf, place, distanceMi: milesOf(reach[place] ?? 0) });
+  }
+  return near;
 }

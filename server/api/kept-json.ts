@@ -1,0 +1,47 @@
+import { remember } from '@eighth-mile/core';
+import { GrowingBytes } from './growing-bytes';
+
+/** Where a part's JSON is kept: first its length, then its bytes. */
+export type Piece = number;
+const LENGTH_BYTES = 4;
+const MOST_BYTES_PER_STORE = 200_000;
+
+/** An object's JSON without its braces. */
+export const membersOf = (value: object): string => JSON.stringify(value).slice(1, -1);
+
+/**
+ * Writing JSON costs more than finding the answer, so each shelf, entry and card is written once. They all go in one
+ * buffer, since reaching a buffer of its own would cost each more than copying it does.
+ */
+export class KeptJson extends GrowingBytes {
+  private readonly pieces = new WeakMap<object, Piece>();
+  private memory = this.buffer.buffer;
+
+  /** Room beside a list for its parts' pieces. The index keeps most of the map's lists, which spares a look-up a pin. */
+  readonly beside = remember((parts: readonly unknown[]) => new Array<Piece | undefined>(parts.length));
+
+  /** A part must always be given with the same `present`. */
+  pieceOf<Part extends object>(part: Part, present: (part: Part) => object): Piece {
+    let piece = this.pieces.get(part);
+    if (piece === undefined) {
+      const members = membersOf(present(part));
+      piece = this.end;
+      this.makeRoom(LENGTH_BYTES);
+      this.end += LENGTH_BYTES;
+      this.addText(members);
+      this.buffer.writeInt32LE(this.end - piece - LENGTH_BYTES, piece);
+      this.memory = this.buffer.buffer;
+      this.pieces.set(part, piece);
+    }
+    return piece;
+  }
+
+  bytesOf(piece: Piece): Uint8Array {
+    return new Uint8Array(this.memory, piece + LENGTH_BYTES, this.buffer.readInt32LE(piece));
+  }
+
+  /** Outdated pieces stay, and a client may ask for every part there is, so it must be replaced now and then. */
+  isTooLargeFor(stores: number): boolean {
+    return this.end > stores * MOST_BYTES_PER_STORE;
+  }
+}
