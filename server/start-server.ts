@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import type { Instant } from '@eighth-mile/core';
+import { MINUTE_MS, type Instant } from '@eighth-mile/core';
 import { openCatalog } from '../catalog/database';
 import { createApp, type AppOptions } from './api/app';
 import { logFault } from './api/errors';
@@ -40,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   // One store a turn, so that requests get in between and seldom find any rebuilding left to wait for.
   const keepFresh = (): void => {
-    let caughtUp = true;
+    let waitMs = LOOK_FOR_CHANGES_MS;
     try {
       const file = fileAt(clock());
       if (file !== market.db.name) {
@@ -48,11 +48,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         market = marketOf(openCatalog(file));
         outdated.db.close();
       }
-      caughtUp = market.index.catchUp(clock(), 1);
+      if (!market.index.catchUp(clock(), 1)) waitMs = 0;
     } catch (error) {
       logFault(log, error, 'Loading new prices');
+      // A failing sample build holds up every request for as long as it tries.
+      waitMs = MINUTE_MS;
     }
-    timer = setTimeout(keepFresh, caughtUp ? LOOK_FOR_CHANGES_MS : 0);
+    timer = setTimeout(keepFresh, waitMs);
   };
   let timer = setTimeout(keepFresh, LOOK_FOR_CHANGES_MS);
 
