@@ -9,16 +9,17 @@ import { seededRandom } from '@eighth-mile/core';
 import Sqlite from 'better-sqlite3';
 import { applyMenu } from './apply-menu';
 import { openCatalog } from './database';
+import { undoMigrations } from './testing/first-version';
 import { NUMBERED_MENU_ITEMS, numberedMenu } from './testing/numbered-menu';
 import { scratchFile } from './testing/scratch';
 import { item, jan, openShop } from './testing/shop';
 
 const random = seededRandom(13);
 
-async function killWhile(job: 'import' | 'migrate', path: string) {
+async function killWhile(job: 'import' | 'migrate', ...paths: string[]) {
   const script = join(import.meta.dirname, 'testing/write-forever.ts');
   const env = { ...process.env, TMPDIR: dirname(scratchFile('temp')) };
-  const child = spawn(process.execPath, ['--import', 'tsx', script, job, path], {
+  const child = spawn(process.execPath, ['--import', 'tsx', script, job, ...paths], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -29,11 +30,12 @@ async function killWhile(job: 'import' | 'migrate', path: string) {
   assert.equal((await ended)[1], 'SIGKILL');
 }
 
-const schemaOf = (file: string) => {
+const contentsOf = (file: string) => {
   const db = openCatalog(file);
   const schema = db.prepare('SELECT sql FROM sqlite_schema ORDER BY name').pluck().all();
+  const listings = db.prepare('SELECT * FROM checked_listings ORDER BY id').raw().all();
   db.close();
-  return schema;
+  return { schema, listings };
 };
 
 test('20 kills during import leave each menu applied wholly or not at all', async () => {
@@ -60,18 +62,24 @@ test('20 kills during import leave each menu applied wholly or not at all', asyn
   assert.ok(menus > 1);
 });
 
-test('20 kills during migration leave databases that open whole', async () => {
-  const whole = schemaOf(scratchFile('whole.db'));
-  let opened = 0;
+test('20 kills during migration leave new and older databases that open whole', async () => {
+  const { file: older, db } = openShop();
+  applyMenu(db, 'a', ...numberedMenu(0));
+  db.close();
+  const whole = { new: contentsOf(scratchFile('whole.db')), older: contentsOf(older) };
+  assert.equal(whole.older.listings.length, NUMBERED_MENU_ITEMS);
+  undoMigrations(older);
+  const opened = new Set<string>();
   for (let kill = 0; kill < 20; kill++) {
     const folder = dirname(scratchFile('new'));
-    await killWhile('migrate', folder);
+    await killWhile('migrate', folder, older);
     for (const name of readdirSync(folder).filter((each) => each.endsWith('.db'))) {
-      assert.deepEqual(schemaOf(join(folder, name)), whole);
-      opened++;
+      const kind = name.startsWith('new') ? 'new' : 'older';
+      assert.deepEqual(contentsOf(join(folder, name)), whole[kind]);
+      opened.add(kind);
     }
   }
-  assert.ok(opened > 0);
+  assert.equal(opened.size, 2);
 });
 
 test('a full disk gives a clear error and loses nothing', () => {

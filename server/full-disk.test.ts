@@ -8,7 +8,7 @@ import { text } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { openCatalog } from '../catalog/database';
-import { MIGRATIONS } from '../catalog/migrations';
+import { undoMigrations } from '../catalog/testing/first-version';
 import { scratchFile } from '../catalog/testing/scratch';
 import { importLicenses } from '../collector/licenses/import-licenses';
 import { exportOf, retailer } from '../collector/licenses/testing/license-export';
@@ -90,9 +90,7 @@ describe('with no room to write', { skip: process.platform === 'win32' }, () => 
 
   test('a migration leaves the earlier version, and is done on the next opening', async () => {
     const { file, assertPrices } = await outgrownMarket();
-    const older = new Sqlite(file);
-    for (const [, table] of MIGRATIONS[1]!.matchAll(/CREATE TABLE (\w+)/g)) older.exec(`DROP TABLE ${table}`);
-    older.exec('PRAGMA user_version = 1; VACUUM').close();
+    undoMigrations(file);
     await failsForRoom(LITTLE_ROOM_KB, ['status', '--db', file], `Cannot open ${file}`);
     assert.equal(new Sqlite(file).pragma('user_version', { simple: true }), 1);
     assertPrices();

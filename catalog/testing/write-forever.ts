@@ -1,12 +1,18 @@
 // Run by the kill tests. Says "ready", then writes until it is killed.
+import { copyFileSync, renameSync } from 'node:fs';
 import { applyMenu } from '../apply-menu';
 import { openCatalog } from '../database';
 import { reconcileProducts } from '../identity';
 import { numberedMenu } from './numbered-menu';
 
-const [job, path = ''] = process.argv.slice(2);
+const [job, path = '', older = ''] = process.argv.slice(2);
 console.log('ready');
-if (job === 'migrate') for (let file = 0; ; file++) openCatalog(`${path}/${file}.db`).close();
+for (let number = 0; job === 'migrate'; number++) {
+  openCatalog(`${path}/new-${number}.db`).close();
+  copyFileSync(older, `${path}/copying`);
+  renameSync(`${path}/copying`, `${path}/older-${number}.db`);
+  openCatalog(`${path}/older-${number}.db`).close();
+}
 
 const db = openCatalog(path);
 const lastNumber = db.prepare<[], number>('SELECT count(*) FROM menu_days').pluck().get()!;

@@ -68,8 +68,11 @@ test('what is no such table is refused, with the cause', () => {
   assert.throws(() => read('<html></html>'), /no header row with the columns name, list_price/);
   assert.throws(() => read('name,list_price,List price\n'), /two columns are named list_price/);
   assert.throws(() => read(`name,list_price\n${','.repeat(50_001)}`), /line 2 is over the limit/);
-  const latin = { name: 'file', bytes: Buffer.from('name,list_price\nCrème,2', 'latin1') };
-  assert.throws(() => readTable(latin, COLUMNS), /not UTF-8/);
+  for (const bytes of [
+    Buffer.from('name,list_price\nCrème,2', 'latin1'),
+    Buffer.from('\uFEFFname\tlist_price\r\nFern\t2', 'utf16le'),
+  ])
+    assert.throws(() => readTable({ name: 'file', bytes }, COLUMNS), /not UTF-8/);
 });
 
 test('the limit on lines is exact', () => {
