@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Request, RequestHandler, Response } from 'express';
 
-export type InTurns<Moment> = <Found>(
+type InTurns<Moment> = <Found>(
   find: (moment: Moment, request: Request<{ id: string }>) => Found,
   send: (found: Found, response: Response, moment: Moment) => void,
 ) => RequestHandler<{ id: string }>;

@@ -7,7 +7,7 @@ export const EARTH_RADIUS_MI = 3958.7613;
 const RADIANS = Math.PI / 180;
 
 /** A point on a globe of radius 1. Measuring between two takes no sines. */
-export type Direction = [x: number, y: number, z: number];
+type Direction = [x: number, y: number, z: number];
 
 export function directionOf({ lat, lng }: Point): Direction {
   const fromAxis = Math.cos(lat * RADIANS);

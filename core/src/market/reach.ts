@@ -47,7 +47,7 @@ export function nearestFirst(reach: Reach): number[] {
   return places;
 }
 
-export interface NearShelf {
+interface NearShelf {
   shelf: Shelf;
   place: number;
   distanceMi: number;
