@@ -1,5 +1,6 @@
 import { compareEntries, milesOf, type Found, type Order, type Steps } from '@eighth-mile/core';
-import { slotOf, type Posting, type Postings, type Search } from './postings';
+import type { Postings, Search } from './postings';
+import { slotOf, type Posting } from './slots';
 
 interface Contender {
   merit: number;

@@ -10,11 +10,11 @@ import {
 import TinyQueue from 'tinyqueue';
 import type { RankedCards, StoreIndex } from './store-index';
 
-/** One feed of every store, by place. A store's is filled in when it is first in reach. */
-interface StoreFeeds {
-  feeds: (RankedCards | undefined)[];
-  /** Side by side, since most stores are passed over on this alone. */
-  firstRanks: Float64Array;
+/** One store's feed, which has a card. */
+interface StoreFeed {
+  feed: RankedCards;
+  place: number;
+  firstRank: number;
 }
 
 interface Reader {
@@ -32,42 +32,41 @@ const compare = (a: Reader, b: Reader): number =>
 export class MarketFeeds {
   private readonly parts: readonly StoreIndex[];
   private readonly known = {
-    price: new Map<Feed['category'], StoreFeeds>(),
-    discount: new Map<Feed['category'], StoreFeeds>(),
+    price: new Map<Feed['category'], StoreFeed[]>(),
+    discount: new Map<Feed['category'], StoreFeed[]>(),
   };
 
   constructor(parts: readonly StoreIndex[]) {
     this.parts = parts;
   }
 
-  private readersIn(reach: Reach, wanted: Feed): Reader[] {
-    const { parts } = this;
-    let known = this.known[wanted.sort].get(wanted.category);
-    if (!known) {
-      known = { feeds: parts.map(() => undefined), firstRanks: new Float64Array(parts.length) };
-      this.known[wanted.sort].set(wanted.category, known);
+  private bestFirst(wanted: Feed): StoreFeed[] {
+    let stores = this.known[wanted.sort].get(wanted.category);
+    if (!stores) {
+      stores = this.parts
+        .flatMap((part, place) => {
+          const feed = part.feed(wanted);
+          const firstRank = feed.ranks[0];
+          return firstRank === undefined ? [] : { feed, place, firstRank };
+        })
+        .sort((a, b) => a.firstRank - b.firstRank);
+      this.known[wanted.sort].set(wanted.category, stores);
     }
-    const { feeds, firstRanks } = known;
-    const readers: Reader[] = [];
-    for (let place = 0; place < reach.length; place++) {
-      const steps = reach[place] ?? OUT_OF_REACH;
-      if (steps === OUT_OF_REACH) continue;
-      let feed = feeds[place];
-      if (feed === undefined) {
-        feed = feeds[place] = parts[place]?.feed(wanted);
-        firstRanks[place] = feed?.ranks[0] ?? Infinity;
-      }
-      const rank = firstRanks[place] ?? Infinity;
-      if (feed !== undefined && rank !== Infinity) readers.push({ feed, steps, at: 0, rank });
-    }
-    return readers;
+    return stores;
   }
 
-  /** Sorts nothing that lies past the page. */
-  page(reach: Reach, feed: Feed, offset: number, count: number): NearCard[] {
-    const queue = new TinyQueue(this.readersIn(reach, feed), compare);
+  /** Sorts nothing that lies past the page: a store joins in only once its first card could be next. */
+  page(reach: Reach, wanted: Feed, offset: number, count: number): NearCard[] {
+    const stores = this.bestFirst(wanted);
+    const queue = new TinyQueue<Reader>([], compare);
     const page: NearCard[] = [];
-    for (let passed = 0; page.length < count; passed++) {
+    for (let passed = 0, joined = 0; page.length < count; passed++) {
+      for (; joined < stores.length; joined++) {
+        const store = stores[joined];
+        if (store === undefined || (queue.length > 0 && store.firstRank > (queue.peek()?.rank ?? 0))) break;
+        const steps = reach[store.place] ?? OUT_OF_REACH;
+        if (steps !== OUT_OF_REACH) queue.push({ feed: store.feed, steps, at: 0, rank: store.firstRank });
+      }
       const reader = queue.pop();
       const card = reader?.feed.cards[reader.at];
       if (!reader || card === undefined) break;

@@ -8,7 +8,7 @@ import { differences, listingNames, plainAnswersAt, randomTrial } from '../testi
 import { scratchFile } from '../testing/scratch';
 import { DOWNTOWN, item, jan, openShop, store } from '../testing/shop';
 import { MarketIndex } from './market-index';
-import { STORES_PER_SEGMENT } from './postings';
+import { STORES_PER_SEGMENT } from './slots';
 
 test('the index answers as plain filtering and sorting does, across midnight, happy hours and the seven-day limit', () => {
   const file = scratchFile('sample.db');
@@ -66,7 +66,7 @@ test('so it does over several segments full of ties, while stores change, come a
 
   const changes = [
     () => names.push('Papaya Dream') && restock('s1', jan(4, '12:01')),
-    () => restock('s99', jan(4, '12:02')),
+    () => restock(`s${STORES_PER_SEGMENT + 3}`, jan(4, '12:02')),
     () => removeStore(shop.db, 's10'),
     () => (saveStores(shop.db, [store('a', 0)]), restock('a', jan(4, '12:03'))),
   ];

@@ -2,8 +2,9 @@ import type { Entry, Filter, Found, Order, Reach } from '@eighth-mile/core';
 import { LRUCache } from 'lru-cache';
 import type { Keys } from './keys';
 import { Leaders } from './leaders';
-import { searchFor, STORES_PER_SEGMENT } from './postings';
+import { searchFor } from './postings';
 import { Segment } from './segment';
+import { STORES_PER_SEGMENT } from './slots';
 import type { StoreIndex } from './store-index';
 
 const MOST_CHIPS_REMEMBERED = 200;

@@ -1,16 +1,9 @@
 import { hasMarks, priceMerit, type Entry, type Filter, type Order } from '@eighth-mile/core';
+import { byMerit } from './by-merit';
 import { addKeysOfMarks, type Keys } from './keys';
-import { emptyColumns, type Columns, type RankedEntries } from './ranked-entries';
+import { columnsBeside, type Columns, type RankedEntries } from './ranked-entries';
 import { Cursor, union } from './rising-lists';
-
-const SLOT_BITS = 6;
-/** More would make a search a little quicker, and a change to one store dearer. */
-export const STORES_PER_SEGMENT = 1 << SLOT_BITS;
-
-/** An entry's number with its store's slot in the low bits, so that a store out of reach costs no further read. */
-export type Posting = number;
-export const slotOf = (posting: Posting): number => posting & (STORES_PER_SEGMENT - 1);
-const numberOf = (posting: Posting): number => posting >> SLOT_BITS;
+import { numberOf, postingOf, slotOf, type Posting } from './slots';
 
 /** A filter in keys. */
 export interface Search {
@@ -32,17 +25,6 @@ export function searchFor(filter: Filter, order: Order, keys: Keys): Search {
     size: size === null ? null : keys.find('sizes', size),
     worstMerit: order === 'price' && maxPriceCents !== null ? priceMerit(maxPriceCents, null) : Infinity,
   };
-}
-
-/** Every store's entries as postings that number them within their store, best first. Ties keep their order. */
-function byMerit(stores: readonly RankedEntries[]): Posting[] {
-  const postings: Posting[] = [];
-  stores.forEach(({ entries }, slot) =>
-    entries.forEach((_, own) => postings.push((own << SLOT_BITS) | slot)),
-  );
-  const merits = stores.map(({ columns }) => columns.merits);
-  const meritOf = (posting: Posting): number => merits[slotOf(posting)]?.[numberOf(posting)] ?? 0;
-  return postings.sort((a, b) => Number(meritOf(a) > meritOf(b)) - Number(meritOf(a) < meritOf(b)));
 }
 
 /** Where each key's list starts, if all are laid end to end. */
@@ -82,23 +64,23 @@ export class Postings {
   private readonly lists: Int32Array;
 
   constructor(stores: readonly RankedEntries[], keyCount: number) {
-    const merged = byMerit(stores);
+    const { postings: merged, merits } = byMerit(stores);
     const starts = (this.starts = listStarts(stores, keyCount));
     const lists = (this.lists = new Int32Array(starts[keyCount] ?? 0));
-    const { merits, marks, prices, sizes } = (this.columns = emptyColumns(merged.length));
+    const { marks, prices, sizes } = (this.columns = columnsBeside(merits));
     const ends = starts.slice();
-    this.entries = merged.map((source, number) => {
+    this.entries = Array.from({ length: merged.length }, (_, number) => {
+      const source = merged[number] ?? 0;
       const store = stores[slotOf(source)];
       const own = numberOf(source);
       if (!store) return undefined;
-      merits[number] = store.columns.merits[own] ?? 0;
       marks[number] = store.columns.marks[own] ?? 0;
       prices[number] = store.columns.prices[own] ?? 0;
       sizes[number] = store.columns.sizes[own] ?? 0;
       for (let at = store.keyStarts[own] ?? 0; at < (store.keyStarts[own + 1] ?? 0); at++) {
         const key = store.keys[at] ?? 0;
         const end = ends[key] ?? 0;
-        lists[end] = (number << SLOT_BITS) | slotOf(source);
+        lists[end] = postingOf(number, slotOf(source));
         ends[key] = end + 1;
       }
       return store.entries[own];

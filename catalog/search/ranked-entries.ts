@@ -10,9 +10,11 @@ export interface Columns {
   sizes: Int32Array;
 }
 
-export function emptyColumns(length: number): Columns {
+/** The other columns are left to be filled. */
+export function columnsBeside(merits: Float64Array): Columns {
+  const { length } = merits;
   return {
-    merits: new Float64Array(length),
+    merits,
     marks: new Int32Array(length),
     prices: new Int32Array(length),
     sizes: new Int32Array(length),
@@ -30,7 +32,7 @@ export interface RankedEntries {
 
 export function rankEntries(unsorted: readonly Entry[], order: Order, allKeys: Keys): RankedEntries {
   const entries = unsorted.toSorted((a, b) => compareEntries(order, a, b));
-  const columns = emptyColumns(entries.length);
+  const columns = columnsBeside(new Float64Array(entries.length));
   const keyStarts = new Int32Array(entries.length + 1);
   const keys: number[] = [];
   entries.forEach((entry, number) => {

@@ -2,7 +2,8 @@ import { OUT_OF_REACH, type Entry, type Reach } from '@eighth-mile/core';
 import { ByOrder } from './by-order';
 import type { Keys } from './keys';
 import type { Leaders } from './leaders';
-import { NO_MORE, Postings, slotOf, STORES_PER_SEGMENT, type Search } from './postings';
+import { NO_MORE, Postings, type Search } from './postings';
+import { slotOf, STORES_PER_SEGMENT } from './slots';
 import type { StoreIndex } from './store-index';
 
 /** By slot, how many more matches the running search wants from each store. Searches never overlap. */

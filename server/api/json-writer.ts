@@ -1,4 +1,4 @@
-import { STEPS_PER_MILE } from '@eighth-mile/core';
+import { STEPS_PER_MILE, stepsOf } from '@eighth-mile/core';
 import { GrowingBytes } from './growing-bytes';
 import type { KeptJson, Piece } from './kept-json';
 
@@ -49,7 +49,7 @@ export class JsonWriter extends GrowingBytes {
   /** A rounded distance under 100 miles, as `String` spells it but several times sooner. */
   miles(miles: number): this {
     const buffer = this.makeRoom(LONGEST_MILES);
-    const steps = Math.round(miles * STEPS_PER_MILE) | 0;
+    const steps = stepsOf(miles);
     let end = this.end + (steps < 10 * STEPS_PER_MILE ? 1 : 2);
     buffer[this.end] = ZERO + ((steps / (10 * STEPS_PER_MILE)) | 0);
     buffer[end - 1] = ZERO + (((steps / STEPS_PER_MILE) | 0) % 10);

@@ -6,6 +6,8 @@ import type { Shelf } from './shelf';
 /** Distances are rounded to whole steps before they are compared, so that the phone can break a tie as the server does. */
 export const STEPS_PER_MILE = 10_000;
 export type Steps = number;
+/** `Math.round` takes a branch that the CPU can't predict, and a request rounds once for each store. */
+export const stepsOf = (miles: number): Steps => (miles * STEPS_PER_MILE + 0.5) | 0;
 export const milesOf = (steps: Steps): number => steps / STEPS_PER_MILE;
 
 /** How far each of the market's shelves is, by its place among them. Those left out are `OUT_OF_REACH`. */
@@ -26,7 +28,7 @@ export function reachOf(shelves: readonly Shelf[], area: Area): Reach {
       y - (directions[3 * place + 1] ?? NaN),
       z - (directions[3 * place + 2] ?? NaN),
     );
-    return miles <= area.radiusMi ? Math.round(miles * STEPS_PER_MILE) | 0 : OUT_OF_REACH;
+    return miles <= area.radiusMi ? stepsOf(miles) : OUT_OF_REACH;
   });
 }
 
