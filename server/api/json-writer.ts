@@ -5,8 +5,8 @@ import type { KeptJson, Piece } from './kept-json';
 const MOST_SPARES = 8;
 const ZERO = '0'.charCodeAt(0);
 const POINT = '.'.charCodeAt(0);
-/** "50.0000", with room to spare. */
-const LONGEST_MILES = 16;
+const DECIMALS = String(STEPS_PER_MILE).length - 1;
+const LONGEST_MILES = '99.'.length + DECIMALS;
 
 /** Fresh memory for a map's reply costs more than filling it, so a sent reply's is used again. */
 const spares: Buffer[] = [];
@@ -27,9 +27,8 @@ export class JsonWriter extends GrowingBytes {
     return this;
   }
 
-  /** The members of what `present` makes of the part, with no braces around them. */
-  members<Part extends object>(part: Part, present: (part: Part) => object): this {
-    return this.piece(this.kept.pieceOf(part, present));
+  part<Part extends object>(part: Part, spell: (part: Part) => string): this {
+    return this.piece(this.kept.pieceOf(part, spell));
   }
 
   text(json: string): this {
@@ -46,18 +45,17 @@ export class JsonWriter extends GrowingBytes {
     return this;
   }
 
-  /** A rounded distance under 100 miles, as `String` spells it but several times sooner. */
+  /** A distance under 100 miles, as `toFixed` spells its whole steps but several times sooner. */
   miles(miles: number): this {
     const buffer = this.makeRoom(LONGEST_MILES);
-    const steps = stepsOf(miles);
-    let end = this.end + (steps < 10 * STEPS_PER_MILE ? 1 : 2);
-    buffer[this.end] = ZERO + ((steps / (10 * STEPS_PER_MILE)) | 0);
-    buffer[end - 1] = ZERO + (((steps / STEPS_PER_MILE) | 0) % 10);
-    let rest = steps % STEPS_PER_MILE;
-    if (rest > 0) buffer[end++] = POINT;
-    for (; rest > 0; rest = (rest * 10) % STEPS_PER_MILE)
-      buffer[end++] = ZERO + (((rest * 10) / STEPS_PER_MILE) | 0);
-    this.end = end;
+    let left = stepsOf(miles);
+    const point = this.end + (left < 10 * STEPS_PER_MILE ? 1 : 2);
+    for (let at = point + DECIMALS; at >= this.end; at--) {
+      if (at === point) buffer[at--] = POINT;
+      buffer[at] = ZERO + (left % 10);
+      left = (left / 10) | 0;
+    }
+    this.end = point + DECIMALS + 1;
     return this;
   }
 

@@ -6,32 +6,30 @@ export type Piece = number;
 const LENGTH_BYTES = 4;
 const MOST_BYTES_PER_STORE = 200_000;
 
-/** An object's JSON without its braces. */
-export const membersOf = (value: object): string => JSON.stringify(value).slice(1, -1);
-
 /**
  * Writing JSON costs more than finding the answer, so each shelf, entry and card is written once. They all go in one
  * buffer, since reaching a buffer of its own would cost each more than copying it does.
  */
 export class KeptJson extends GrowingBytes {
-  private readonly pieces = new WeakMap<object, Piece>();
+  private readonly piecesBy = remember<object, WeakMap<object, Piece>>(() => new WeakMap());
   private memory = this.buffer.buffer;
 
   /** Room beside a list for its parts' pieces. The index keeps most of the map's lists, which spares a look-up a pin. */
   readonly beside = remember((parts: readonly unknown[]) => new Array<Piece | undefined>(parts.length));
 
-  /** A part must always be given with the same `present`. */
-  pieceOf<Part extends object>(part: Part, present: (part: Part) => object): Piece {
-    let piece = this.pieces.get(part);
+  /** What `spell` makes of the part, made once for that pair. */
+  pieceOf<Part extends object>(part: Part, spell: (part: Part) => string): Piece {
+    const pieces = this.piecesBy(spell);
+    let piece = pieces.get(part);
     if (piece === undefined) {
-      const members = membersOf(present(part));
+      const text = spell(part);
       piece = this.end;
       this.makeRoom(LENGTH_BYTES);
       this.end += LENGTH_BYTES;
-      this.addText(members);
+      this.addText(text);
       this.buffer.writeInt32LE(this.end - piece - LENGTH_BYTES, piece);
       this.memory = this.buffer.buffer;
-      this.pieces.set(part, piece);
+      pieces.set(part, piece);
     }
     return piece;
   }

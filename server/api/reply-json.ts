@@ -4,6 +4,7 @@ import {
   presentCard,
   presentEntry,
   toParsed,
+  type Card,
   type Entry,
   type Found,
   type FoundCards,
@@ -12,29 +13,32 @@ import {
   type FoundPins,
   type FoundStore,
   type Shelf,
-  type Store,
 } from '@eighth-mile/core';
 import type { JsonWriter } from './json-writer';
-import { membersOf } from './kept-json';
 
-const storeOf = ({ store }: Shelf): Store => store;
+/** An object's JSON without its last brace, so that more members can follow. */
+const open = (value: object): string => JSON.stringify(value).slice(0, -1);
+const DISTANCE = ',"distanceMi":';
+
+const storeJson = ({ store }: Shelf): string => JSON.stringify(store);
+const openItem = (entry: Entry): string => open(presentEntry(entry));
+const openCard = (card: Card): string => open(presentCard(card));
+const openPin = ({ store }: Shelf, cheapest: object | null): string =>
+  open({ ...store, cheapest }) + DISTANCE;
+const pinWith = (entry: Entry): string => openPin(entry.shelf, presentEntry(entry));
+const emptyPin = (shelf: Shelf): string => openPin(shelf, null);
 const cursorMember = (cursor: string | null): string => `,"nextCursor":${JSON.stringify(cursor)}`;
 
 function writeItem(json: JsonWriter, entry: Entry): JsonWriter {
-  return json.ascii('{').members(entry, presentEntry).ascii('}');
+  return json.part(entry, openItem).ascii('}');
 }
 
 function writeOpenItemAndStore(json: JsonWriter, entry: Entry): JsonWriter {
-  return json
-    .ascii('{')
-    .members(entry, presentEntry)
-    .ascii(',"store":{')
-    .members(entry.shelf, storeOf)
-    .ascii('}');
+  return json.part(entry, openItem).ascii(',"store":').part(entry.shelf, storeJson);
 }
 
 function writeMatch(json: JsonWriter, { entry, distanceMi }: Found): JsonWriter {
-  return writeOpenItemAndStore(json, entry).ascii(',"distanceMi":').miles(distanceMi).ascii('}');
+  return writeOpenItemAndStore(json, entry).ascii(DISTANCE).miles(distanceMi).ascii('}');
 }
 
 export function writeMatches(json: JsonWriter, { question, results, nextStore }: FoundMatches): JsonWriter {
@@ -47,42 +51,39 @@ export function writeDeals(json: JsonWriter, { cards, nextCursor }: FoundCards):
   return json
     .ascii('{"deals":')
     .list(cards, (_, { card, distanceMi }) =>
-      json.ascii('{').members(card, presentCard).ascii(',"distanceMi":').miles(distanceMi).ascii('}'),
+      json.part(card, openCard).ascii(DISTANCE).miles(distanceMi).ascii('}'),
     )
     .text(cursorMember(nextCursor));
 }
 
 export function writePins(json: JsonWriter, { places, shelves, reach, cheapest }: FoundPins): JsonWriter {
   const { kept } = json;
-  const stores = kept.beside(shelves);
-  const items = kept.beside(cheapest);
+  const pins = kept.beside(cheapest);
+  const emptyPins = kept.beside(shelves);
   // In a loop of their own, the look-ups wait for memory side by side.
   for (const place of places) {
+    if (pins[place] !== undefined) continue;
     const shelf = shelves[place];
     const entry = cheapest[place];
-    if (shelf !== undefined) stores[place] ??= kept.pieceOf(shelf, storeOf);
-    if (entry !== undefined) items[place] ??= kept.pieceOf(entry, presentEntry);
+    if (entry !== undefined) pins[place] = kept.pieceOf(entry, pinWith);
+    else if (shelf !== undefined) pins[place] = emptyPins[place] ??= kept.pieceOf(shelf, emptyPin);
   }
   return json.ascii('{"stores":').list(places, (_, place) => {
-    const store = stores[place];
-    const item = items[place];
-    if (store === undefined) throw new RangeError(`The market has no shelf ${place}`);
+    const pin = pins[place];
+    if (pin === undefined) throw new RangeError(`The market has no shelf ${place}`);
     json
-      .ascii('{')
-      .piece(store)
-      .ascii(',"distanceMi":')
-      .miles(milesOf(reach[place] ?? 0));
-    if (item === undefined) json.ascii(',"cheapest":null}');
-    else json.ascii(',"cheapest":{').piece(item).ascii('}}');
+      .piece(pin)
+      .miles(milesOf(reach[place] ?? 0))
+      .ascii('}');
   });
 }
 
 export function writeStore(json: JsonWriter, { shelf, cards, nextCursor }: FoundStore): JsonWriter {
   return json
-    .ascii('{"store":{')
-    .members(shelf, storeOf)
-    .ascii('},"deals":')
-    .list(cards, (_, { card }) => json.ascii('{').members(card, presentCard).ascii('}'))
+    .ascii('{"store":')
+    .part(shelf, storeJson)
+    .ascii(',"deals":')
+    .list(cards, (_, { card }) => json.part(card, openCard).ascii('}'))
     .text(cursorMember(nextCursor));
 }
 
@@ -96,5 +97,5 @@ export function writeListing(json: JsonWriter, found: FoundListing): JsonWriter 
 }
 
 export function writePlain(json: JsonWriter, reply: object): JsonWriter {
-  return json.ascii('{').text(membersOf(reply));
+  return json.text(open(reply));
 }

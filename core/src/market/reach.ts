@@ -32,10 +32,13 @@ export function reachOf(shelves: readonly Shelf[], area: Area): Reach {
   });
 }
 
+/** Used again, since making a typed array costs as much as sorting it. */
+let keys = new Float64Array(0);
+
 /** The places in reach. Of two as near, the earlier comes first. */
 export function nearestFirst(reach: Reach): number[] {
   // Distance and place as one number, which sorts with no comparison to call.
-  const keys = new Float64Array(reach.length);
+  if (keys.length < reach.length) keys = new Float64Array(reach.length);
   let count = 0;
   reach.forEach((steps, place) => {
     if (steps !== OUT_OF_REACH) keys[count++] = steps * reach.length + place;
