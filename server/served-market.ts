@@ -11,6 +11,8 @@ export interface ServedMarket {
 }
 
 export function marketOf(db: Catalog): ServedMarket {
+  // The index holds what it reads, so SQLite's own 16 MB of pages would be a second copy.
+  db.pragma('cache_size = -1000');
   const index = new MarketIndex(db);
   return { db, index, answers: new Answers((now) => index.at(now)), sample: isSample(db) };
 }
