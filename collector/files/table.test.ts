@@ -8,7 +8,7 @@ import { cleanText, MAX_FILE_MB, readInput, readInputs } from './input';
 import { MAX_ROWS, readTable, writeTable } from './table';
 import { saved } from './testing/input';
 
-const COLUMNS = { required: ['name', 'list_price'], optional: ['note'] };
+const COLUMNS = { required: ['name', 'list_price'], optional: ['note'], prices: ['list_price'] };
 const read = (text: string) => readTable(saved(text), COLUMNS).rows;
 const problems = (text: string) => read(text).flatMap(({ problem }) => problem ?? []);
 
@@ -49,6 +49,30 @@ test('an unquoted thousands comma is reported, even where it pushes out only an 
   assert.match(problems('name,list_price,note\nFern,20,\nRig,1,200.00,\n').join(), /^line 3: more cells/);
 });
 
+test('an unquoted comma in a name is reported, even where most rows have one', () => {
+  const found = problems(
+    'name,thc,list_price,note\nFern, Indica,22,30,\nMoss, Sativa,,,\nReed, Hybrid,,,\nRush,19,30,\n',
+  );
+  assert.deepEqual(
+    found.map((problem) => problem.slice(0, 18)),
+    ['line 2: more cells', 'line 3: more cells', 'line 4: more cells'],
+  );
+});
+
+test('where rows leave off their last cells, what may be a thousands comma is reported', () => {
+  for (const header of ['name,list_price,note', 'name,list_price,note,shelf'])
+    assert.match(
+      problems(`${header}\nFern,20\nRig,$1,200.00\n`).join(),
+      /^line 3: a comma may have split a price/,
+    );
+  for (const sure of [
+    'name,list_price,note,shelf\nFern,18,24\nOunce,90,120\nPromo,1.00,200\n',
+    'name,list_price,note\nFern,20,\nPromo,1,200\n',
+    'name;list_price;note;shelf\nPromo;1;200\n',
+  ])
+    assert.deepEqual(problems(sure), []);
+});
+
 test('an unclosed quote never lends one row the cells of another', () => {
   assert.deepEqual(problems('name,list_price\n"Fern,20\n"Moss",30\n'), [
     'line 2: a quotation mark is never closed',
@@ -57,9 +81,14 @@ test('an unclosed quote never lends one row the cells of another', () => {
 });
 
 test('a file that stops inside its last row is reported', () => {
-  const whole = 'name,list_price,note\nA,10,\nB,10,\nC,10,\n';
-  assert.deepEqual(problems(`${whole}D,4`), ['line 5: the file ends in the middle of this row']);
-  assert.deepEqual(problems(`${whole}D,42\n`), []);
+  for (const rowsAbove of [0, 1, 2, 3, 20]) {
+    const whole = `name,list_price,note\n${'A,10,\n'.repeat(rowsAbove)}`;
+    assert.deepEqual(problems(`${whole}D,4`), [
+      `line ${rowsAbove + 2}: the file ends in the middle of this row. If the row is whole, end it with a line break`,
+    ]);
+    assert.deepEqual(problems(`${whole}D,42\n`), []);
+  }
+  assert.deepEqual(problems('name,list_price,note\nA,10\nD,42'), []);
 });
 
 test('what is no such table is refused, with the cause', () => {

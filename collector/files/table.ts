@@ -2,6 +2,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import type { ZodType } from 'zod';
 import { cleanText, quoted, textOf, type Input } from './input';
+import { rowFaults } from './row-faults';
 
 export const MAX_ROWS = 50_000;
 const MAX_LINES_ABOVE_HEADER = 50;
@@ -12,6 +13,8 @@ const DELIMITERS = [',', ';', '\t'];
 interface Columns<C extends string> {
   required: readonly C[];
   optional?: readonly C[];
+  /** Those of them that hold a price, which an unquoted comma may have split. */
+  prices?: readonly C[];
 }
 
 export interface Row<C extends string> {
@@ -76,19 +79,16 @@ function splitLines(name: string, text: string, delimiter: string, linesAbove: n
   return found;
 }
 
-function commonestWidth(lines: Line[]): number {
-  const counts = new Map<number, number>();
-  for (const { cells } of lines) counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0]?.[0] ?? 0;
-}
-
 /** A spreadsheet runs a cell that begins with one of these, unless an apostrophe comes first. */
 const FORMULA_START = /^'*[=+\-@]/;
 const guardFormula = (text: string): string => (FORMULA_START.test(text) ? `'${text}` : text);
 const unguardFormula = (text: string): string => (FORMULA_START.test(text) ? text.replace(/^'/, '') : text);
 
 /** Reads CSV as people save it. Throws one line, naming the file, if it is no such table at all. */
-export function readTable<C extends string>(input: Input, { required, optional = [] }: Columns<C>): Table<C> {
+export function readTable<C extends string>(
+  input: Input,
+  { required, optional = [], prices = [] }: Columns<C>,
+): Table<C> {
   const { name } = input;
   const lines = textOf(input).split(/\r{0,2}\n|\r/, MAX_ROWS + MAX_LINES_ABOVE_HEADER + 3);
   if (lines.every((line) => !line.trim())) throw new Error(`${name}: the file is empty`);
@@ -110,34 +110,25 @@ export function readTable<C extends string>(input: Input, { required, optional =
       throw new Error(`${name}: two columns are named ${column}`);
   }
 
-  const usualWidth = commonestWidth(body);
-  const namedWidth = keys.findLastIndex(Boolean) + 1;
-  const faultOf = ({ cells }: Line, isLast: boolean): string | null => {
-    if (cells.some((cell) => cell.startsWith('"') && cell.includes('\n'))) {
-      return 'a quotation mark is never closed';
-    }
-    // An unquoted "1,200.00" shifts every cell after it, even where the one pushed out is empty.
-    if (cells.length > Math.max(keys.length, usualWidth) || cells.slice(namedWidth).some(cleanText)) {
-      return `more cells than the header has. Put quotation marks around a cell that holds ${quoted(delimiter === '\t' ? 'tab' : delimiter)}`;
-    }
-    const isCutOff = isLast && !endsInNewline && body.length > 3 && cells.length < usualWidth;
-    return isCutOff ? 'the file ends in the middle of this row' : null;
-  };
   const repeatsHeader = ({ cells }: Line): boolean => keys.every((key, at) => keyOf(cells[at] ?? '') === key);
+  const rows = body.filter((row) => !repeatsHeader(row));
+  const pricePlaces = places.flatMap(([column, at]) => (at >= 0 && prices.includes(column) ? at : []));
+  const faults = rowFaults(
+    rows.map(({ cells }) => cells),
+    { header: keys, delimiter, pricePlaces, endsInNewline },
+  );
 
   return {
     columns: places.filter(([, place]) => place >= 0).map(([column]) => column),
-    rows: body
-      .filter((row) => !repeatsHeader(row))
-      .map((row) => {
-        const fault = faultOf(row, row === body.at(-1));
-        const cells = places.map(([column, at]) => [column, unguardFormula(cleanText(row.cells[at] ?? ''))]);
-        return {
-          line: row.line,
-          cells: Object.fromEntries(cells) as Record<C, string>,
-          problem: fault && `line ${row.line}: ${fault}`,
-        };
-      }),
+    rows: rows.map((row, number) => {
+      const fault = faults[number];
+      const cells = places.map(([column, at]) => [column, unguardFormula(cleanText(row.cells[at] ?? ''))]);
+      return {
+        line: row.line,
+        cells: Object.fromEntries(cells) as Record<C, string>,
+        problem: fault ? `line ${row.line}: ${fault}` : null,
+      };
+    }),
   };
 }
 

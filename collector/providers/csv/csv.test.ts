@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatMoney } from '@eighth-mile/core';
 import fc from 'fast-check';
+import { readPrice } from '../../files/price-cell';
 import { saved } from '../../files/testing/input';
 import { csv } from '.';
-import { readPrice } from './price-cell';
 
 const read = (...files: string[]) => csv.readSaved(files.map((text) => saved(text, 'menu.csv')));
 
@@ -54,6 +54,24 @@ test('prices are read as people write them, and never guessed', () => {
   }
   fc.assert(
     fc.property(fc.nat(1_000_000), (cents) => readPrice(formatMoney(cents)) === cents),
+    { seed: 8 },
+  );
+});
+
+test('a price with an unquoted comma is never read as a lower one, however many rows have one', () => {
+  const cells = fc.constantFrom('20', '7.50', '19,99', '$8,5', '1,200.00', '$2,400');
+  fc.assert(
+    fc.property(fc.array(cells, { minLength: 1 }), fc.constantFrom('', ','), (prices, spare) => {
+      const rows = prices.map((price, at) => `Fern ${at},Flower,${price},,${spare}\n`);
+      const text = `name,category,price,original_price,deal\n${rows.join('')}`;
+      const whole = prices.filter((price) => !price.includes(','));
+      if (whole.length === 0) return assert.throws(() => read(text), /line 2: more cells than the header/);
+      const { menu, problems } = read(text);
+      assert.deepEqual(
+        [menu.items.map(({ priceCents }) => priceCents), problems.length],
+        [whole.map((price) => Number(price) * 100), prices.length - whole.length],
+      );
+    }),
     { seed: 8 },
   );
 });

@@ -10,14 +10,15 @@ import {
   withoutPointZero,
 } from '../../files/cells';
 import type { Input } from '../../files/input';
+import { readPrice } from '../../files/price-cell';
 import { parseRow, readTable } from '../../files/table';
 import type { MenuProvider, MenuReading } from '../provider';
 import { toReading, type Candidate } from '../reading';
-import { readPrice } from './price-cell';
 
 const COLUMNS = {
   required: ['name', 'category', 'price'],
   optional: ['item_id', 'brand', 'subcategory', 'strain', 'size', 'original_price', 'url', 'deal'],
+  prices: ['price', 'original_price'],
 } as const;
 
 /** What a spreadsheet makes of a bare "1/8". */
@@ -46,7 +47,7 @@ const itemRow = z
     strain: optionalCell,
     size: optionalCell.refine(
       (size) => !DATE.test(size ?? ''),
-      'is a size that a spreadsheet has made a date. Write 1/8 oz, not 1/8',
+      'is a size that a spreadsheet has made a date. Write a fraction with its unit, as in 1/8 oz',
     ),
     original_price: price,
     url: linkCell,

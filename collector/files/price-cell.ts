@@ -1,5 +1,5 @@
 import { toCents, type Cents } from '@eighth-mile/core';
-import { SCIENTIFIC } from '../../files/cells';
+import { SCIENTIFIC } from './cells';
 
 const NO_PRICE = /^(|[-–—]|n\/?a|tbd|call|sold out|out of stock)$/i;
 const WITH_POINT = /^(\d*|\d{1,3}(,\d{3})+)(\.\d+)?$/;
