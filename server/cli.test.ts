@@ -55,6 +55,8 @@ test('a failure is one line and exit code 1', () => {
   for (const [args, message] of [
     [['ask', 'kush', '--zip', '60601', ...db], /Michigan ZIP only/],
     [['ask', '???', '--zip', '48226', ...db], /Try rephrasing/],
+    [['collect', '--db', missing], /no database at/],
+    [['stores', 'remove', 'gratiot', '--db', missing], /no database at/],
     [['export', '--db', missing], /no database at/],
     [['backup', shop.file, ...db], /already exists/],
     [['backup', `${missing}/copy.db`, ...db], /Cannot back up to .*copy\.db: .*existing folder/],

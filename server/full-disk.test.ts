@@ -28,10 +28,10 @@ import { COMMAND } from './testing/command';
 const LITTLE_ROOM_KB = 34;
 
 /** Runs the command with no file allowed past `kb`, and expects it to fail on one line that starts with `failure`. */
-async function failsForRoom(kb: number, args: string[], failure: string) {
+async function failsForRoom(kb: number, args: string[], failure: string, output = scratchFile('output')) {
   const limited = ['-c', `ulimit -f ${kb * 2} && exec "$@"`, 'sh', process.execPath, ...COMMAND, ...args];
   const child = spawn('sh', limited, {
-    stdio: ['ignore', openSync(scratchFile('output'), 'w'), 'pipe'],
+    stdio: ['ignore', openSync(output, 'a'), 'pipe'],
     // The limit would cut short the files of tsx's cache, which other tests read.
     env: { ...process.env, TSX_DISABLE_CACHE: '1' },
     timeout: 120_000,
@@ -113,5 +113,12 @@ describe('with no room to write', { skip: process.platform === 'win32' }, () => 
     importLicenses(db, exportOf(licenses));
     const args = ['licenses', 'missing', '--zip', '48226', '--db', db.name];
     await failsForRoom(LITTLE_ROOM_KB, args, 'Cannot write the output');
+  });
+
+  test('output is reported as cut short even within its last line', async () => {
+    const { file } = await outgrownMarket();
+    const output = scratchFile('output');
+    writeFileSync(output, Buffer.alloc(1000 * 1024 - 5));
+    await failsForRoom(1000, ['stores', 'remove', 's0', '--db', file], 'Cannot write the output', output);
   });
 });

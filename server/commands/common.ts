@@ -23,7 +23,7 @@ export function dbFileOf(command: Command): string {
   return resolve(command.optsWithGlobals<{ db: string }>().db);
 }
 
-/** For a command that only reads: a mistyped path is an error, not a new and empty database. */
+/** A mistyped path is an error, not a new and empty database. */
 export function openForReading(command: Command): Catalog {
   const file = dbFileOf(command);
   if (!existsSync(file)) throw new Error(`There is no database at ${file}. Make one with "stores import"`);
@@ -31,8 +31,8 @@ export function openForReading(command: Command): Catalog {
 }
 
 /** For a command that writes real data, which never goes in with invented prices. */
-export function openForWriting(command: Command): Catalog {
-  const db = openCatalog(dbFileOf(command));
+export function openForWriting(command: Command, { mayCreate = false } = {}): Catalog {
+  const db = mayCreate ? openCatalog(dbFileOf(command)) : openForReading(command);
   if (isSample(db))
     throw new Error(`${db.name} is the sample market, which takes no real data. Choose another --db`);
   return db;
@@ -74,7 +74,7 @@ export function plainLine(text: string): string {
 }
 
 export function print(line: string): void {
-  process.stdout.write(`${plainLine(line)}\n`);
+  printWhole(`${plainLine(line)}\n`);
 }
 
 /** Progress and remarks go to standard error, so that the result can be piped. */
@@ -82,7 +82,7 @@ export function remark(line: string): void {
   process.stderr.write(`${plainLine(line)}\n`);
 }
 
-/** For output that is saved. Into a file, process.stdout drops whatever the disk has no room for, with no error. */
+/** Into a file, process.stdout drops whatever the disk has no room for, with no error. */
 export function printWhole(text: string): void {
   if (!fstatSync(process.stdout.fd).isFile()) return void process.stdout.write(text);
   try {

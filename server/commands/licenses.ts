@@ -11,7 +11,7 @@ const ACROSS_MICHIGAN_MI = 600;
 
 function importFile(file: string, options: { complete?: true }, command: Command): void {
   const input = readInput(file);
-  const db = openForWriting(command);
+  const db = openForWriting(command, { mayCreate: true });
   try {
     const { licenses, active, complete } = importLicenses(db, input, options.complete);
     print(`Licences: ${licenses} loaded, ${active} active`);

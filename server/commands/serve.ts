@@ -67,14 +67,16 @@ async function serve(options: ServeOptions, command: Command): Promise<void> {
   const invented = sample || contents === 'sample';
   const schedule = options.collect && !invented ? startSchedule({ dbFile, log }) : null;
   const told = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  print(
-    `Eighth Mile is at ${server.url}/app/ with ${invented ? 'sample prices' : `the prices in ${dbFile}`}`,
-  );
-  if (!sample && contents === 'nothing')
-    print('It has no stores yet: add some with "stores import", or use --sample.');
-
-  await told;
-  await Promise.all([schedule?.stop(), server.close()]);
+  try {
+    print(
+      `Eighth Mile is at ${server.url}/app/ with ${invented ? 'sample prices' : `the prices in ${dbFile}`}`,
+    );
+    if (!sample && contents === 'nothing')
+      print('It has no stores yet: add some with "stores import", or use --sample.');
+    await told;
+  } finally {
+    await Promise.all([schedule?.stop(), server.close()]);
+  }
 }
 
 export function register(program: Command): void {

@@ -7,7 +7,7 @@ import { openForWriting, print } from './common';
 
 function importStores(file: string, _options: unknown, command: Command): void {
   const input = readInput(file);
-  const db = openForWriting(command);
+  const db = openForWriting(command, { mayCreate: true });
   try {
     const known = listStoreRecords(db);
     const stores = readStoresFile(input, known);
