@@ -40,11 +40,27 @@ test('pieces come out whole and in order, however far the reply and what is kept
   );
 });
 
-test('a part is written once for each way to spell it, and what is kept says when it has outgrown the market', () => {
+test('a part is written once for each way to spell it', () => {
   const fresh = new KeptJson();
-  const part = { text: 'x'.repeat(300_000) };
+  const part = { text: 'long' };
   const whole = ({ text }: typeof part) => text;
   assert.equal(fresh.pieceOf(part, whole), fresh.pieceOf(part, whole));
   assert.equal(textOf(new JsonWriter(fresh).part(part, () => 'short')), 'short');
-  assert.deepEqual([fresh.isTooLargeFor(1), fresh.isTooLargeFor(2)], [true, false]);
+});
+
+test('once what is kept outgrows the market, no old piece is used', () => {
+  const fresh = new KeptJson();
+  const [large, first, second] = [{ text: 'x'.repeat(300_000) }, { text: 'first' }, { text: 'second' }];
+  const whole = ({ text }: typeof large) => text;
+  const list = [first];
+  const piece = (fresh.beside(list)[0] = fresh.pieceOf(first, whole));
+  fresh.pieceOf(large, whole);
+
+  fresh.emptyIfTooLargeFor(2);
+  assert.equal(fresh.beside(list)[0], piece);
+
+  fresh.emptyIfTooLargeFor(1);
+  assert.equal(fresh.beside(list)[0], undefined);
+  assert.equal(fresh.pieceOf(second, whole), piece);
+  assert.equal(textOf(new JsonWriter(fresh).part(first, whole).part(second, whole)), 'firstsecond');
 });

@@ -6,16 +6,19 @@ export type Piece = number;
 const LENGTH_BYTES = 4;
 const MOST_BYTES_PER_STORE = 200_000;
 
+const noPieces = (): WeakMap<object, Piece> => new WeakMap();
+const roomBeside = (parts: readonly unknown[]): (Piece | undefined)[] => new Array<undefined>(parts.length);
+
 /**
  * Writing JSON costs more than finding the answer, so each shelf, entry and card is written once. They all go in one
  * buffer, since reaching a buffer of its own would cost each more than copying it does.
  */
 export class KeptJson extends GrowingBytes {
-  private readonly piecesBy = remember<object, WeakMap<object, Piece>>(() => new WeakMap());
+  private piecesBy = remember(noPieces);
   private memory = this.buffer.buffer;
 
   /** Room beside a list for its parts' pieces. The index keeps most of the map's lists, which spares a look-up a pin. */
-  readonly beside = remember((parts: readonly unknown[]) => new Array<Piece | undefined>(parts.length));
+  beside = remember(roomBeside);
 
   /** What `spell` makes of the part, made once for that pair. */
   pieceOf<Part extends object>(part: Part, spell: (part: Part) => string): Piece {
@@ -38,8 +41,11 @@ export class KeptJson extends GrowingBytes {
     return new Uint8Array(this.memory, piece + LENGTH_BYTES, this.buffer.readInt32LE(piece));
   }
 
-  /** Outdated pieces stay, and a client may ask for every part there is, so it must be replaced now and then. */
-  isTooLargeFor(stores: number): boolean {
-    return this.end > stores * MOST_BYTES_PER_STORE;
+  /** Outdated pieces stay, and a client may ask for every part there is, so it starts again in the same memory. */
+  emptyIfTooLargeFor(stores: number): void {
+    if (this.end <= stores * MOST_BYTES_PER_STORE) return;
+    this.end = 0;
+    this.piecesBy = remember(noPieces);
+    this.beside = remember(roomBeside);
   }
 }

@@ -54,11 +54,11 @@ function healthOf({ market, view }: Moment): HealthReply {
 }
 
 export function apiRoutes(currentMarket: () => ServedMarket, clock: () => Instant): Router {
-  let kept = new KeptJson();
+  const kept = new KeptJson();
   const reply = inTurns((): Moment => {
     const [market, now] = [currentMarket(), clock()];
     const view = market.index.at(now);
-    if (kept.isTooLargeFor(view.shelves.length)) kept = new KeptJson();
+    kept.emptyIfTooLargeFor(view.shelves.length);
     return { market, view, kept, now };
   });
 

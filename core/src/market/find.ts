@@ -9,13 +9,13 @@ import {
   type StoreRequest,
   type StoresRequest,
 } from '../api';
-import { groupBy } from '../group-by';
 import { isOpen } from '../hours';
 import { ANYTHING, readQuestion, type Question } from '../questions';
 import { remember } from '../remember';
 import { MINUTE_MS, type Instant } from '../time';
 import { dealIdOf, sameDeal, type NearCard } from './cards';
 import { filterOf, type Filter } from './filter';
+import { hashText } from './hash';
 import type { Feed, MarketView } from './market-view';
 import { pageOf } from './paging';
 import { isRunningNow } from './pricing';
@@ -158,19 +158,21 @@ export function findEntry(market: MarketView, listingId: string, now: Instant): 
   return entry;
 }
 
-const entriesByProduct = remember(({ entries }: Shelf) =>
-  groupBy(
-    entries.filter(({ rankable }) => rankable),
-    ({ record }) => record.productId,
-  ),
+/** Four bytes a listing, where a map from product to entries takes over a hundred. */
+const productHashes = remember(({ entries }: Shelf) =>
+  Uint32Array.from(entries, ({ record }) => hashText(record.productId)),
 );
 
 function elsewhere({ shelves }: MarketView, { record, shelf }: Entry, area: Area): Found[] {
   const found: Found[] = [];
+  const hash = hashText(record.productId);
   for (const { shelf: other, distanceMi } of shelvesIn(reachOf(shelves, area), shelves)) {
-    const entries = entriesByProduct(other).get(record.productId);
-    if (!entries || other.store.id === shelf.store.id) continue;
-    for (const entry of entries) found.push({ entry, distanceMi });
+    if (other.store.id === shelf.store.id) continue;
+    const hashes = productHashes(other);
+    for (let at = hashes.indexOf(hash); at >= 0; at = hashes.indexOf(hash, at + 1)) {
+      const entry = other.entries[at];
+      if (entry?.rankable && entry.record.productId === record.productId) found.push({ entry, distanceMi });
+    }
   }
   const otherSize = ({ entry }: Found): number => Number(entry.record.facts.size !== record.facts.size);
   const byPrice = compareFound('price');

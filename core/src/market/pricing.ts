@@ -116,7 +116,8 @@ export function priceListing(
     priceCents,
     regularCents,
     priceEndsAt: endsAt === Infinity ? null : endsAt,
-    savings: savings.filter((saving) => (saving.priceCents ?? 0) <= priceCents),
+    // A filtered array has room for 16 more items, which the server would hold for every listing on sale.
+    savings: savings.filter((saving) => (saving.priceCents ?? 0) <= priceCents).slice(),
   };
 }
 
