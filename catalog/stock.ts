@@ -11,25 +11,26 @@ import type {
 import { LRUCache } from 'lru-cache';
 import type { Catalog } from './database';
 import { decodeHistory } from './history-column';
+import { PackedTexts } from './packed-texts';
 import { getStore, publicStore } from './stores';
 
 type ListingRow = [
-  id: number,
   itemId: string,
+  url: string | null,
+  history: string,
+  id: number,
   productId: number,
   facts: string,
   words: string,
   priceCents: Cents,
   originalPriceCents: Cents | null,
-  url: string | null,
   checkedAt: Instant,
   active: number,
   offers: string | null,
-  history: string,
 ];
 
 const SELECT_LISTINGS = `
-  SELECT id, item_id, product_id, facts, words, price_cents, original_price_cents, url, checked_at, active, offers, history
+  SELECT item_id, url, history, id, product_id, facts, words, price_cents, original_price_cents, checked_at, active, offers
   FROM checked_listings`;
 const NO_OFFERS: readonly MenuOffer[] = [];
 
@@ -39,53 +40,61 @@ const parsed = new LRUCache<string, object>({
   memoMethod: (json) => JSON.parse(json) as object,
 });
 
-/** Keeps its history packed: a server holds every listing, and few are ever asked for their history. */
+/** What no search reads. A server holds every listing, and shows few of them. */
+interface PackedColumns {
+  itemIds: PackedTexts;
+  urls: PackedTexts;
+  histories: PackedTexts;
+}
+
 class StoredListing implements StockedListing {
   readonly id: string;
-  readonly sourceId: string;
   readonly facts: ItemFacts;
   readonly words: string[];
   readonly priceCents: Cents;
   readonly originalPriceCents: Cents | null;
-  readonly url: string | null;
   readonly checkedAt: Instant;
   readonly active: boolean;
   readonly offers: readonly MenuOffer[];
   readonly productId: string;
-  private readonly packedHistory: string;
+  private readonly packed: PackedColumns;
+  private readonly place: number;
 
-  constructor(storeId: string, row: ListingRow) {
-    const [
-      id,
-      itemId,
-      productId,
-      facts,
-      words,
-      price,
-      originalPrice,
-      url,
-      checkedAt,
-      active,
-      offers,
-      history,
-    ] = row;
+  constructor(storeId: string, row: ListingRow, packed: PackedColumns, place: number) {
+    const [, , , id, productId, facts, words, price, originalPrice, checkedAt, active, offers] = row;
     this.id = `${storeId}-${id}`;
-    this.sourceId = itemId;
     this.productId = `p${productId}`;
     this.facts = parsed.memo(facts) as ItemFacts;
     this.words = parsed.memo(words) as string[];
     this.priceCents = price;
     this.originalPriceCents = originalPrice;
-    this.url = url;
     this.checkedAt = checkedAt;
     this.active = active === 1;
     this.offers = offers === null ? NO_OFFERS : (parsed.memo(offers) as MenuOffer[]);
-    this.packedHistory = history;
+    this.packed = packed;
+    this.place = place;
+  }
+
+  get sourceId(): string {
+    return this.packed.itemIds.at(this.place);
+  }
+
+  get url(): string | null {
+    return this.packed.urls.at(this.place) || null;
   }
 
   get history(): PriceRun[] {
-    return decodeHistory(this.packedHistory, this.checkedAt);
+    return decodeHistory(this.packed.histories.at(this.place), this.checkedAt);
   }
+}
+
+function listingsOf(storeId: string, rows: readonly ListingRow[]): StockedListing[] {
+  const packed = {
+    itemIds: new PackedTexts(rows.map(([itemId]) => itemId)),
+    urls: new PackedTexts(rows.map(([, url]) => url ?? '')),
+    histories: new PackedTexts(rows.map(([, , history]) => history)),
+  };
+  return rows.map((row, place) => new StoredListing(storeId, row, packed, place));
 }
 
 export function loadStoreOffers(db: Catalog, storeId: string): SeenOffer[] {
@@ -99,7 +108,7 @@ export function loadStoreOffers(db: Catalog, storeId: string): SeenOffer[] {
 
 function loadActiveListings(db: Catalog, storeId: string): StockedListing[] {
   const select = db.prepare<[string], ListingRow>(`${SELECT_LISTINGS} WHERE store_id = ? AND active`).raw();
-  return select.all(storeId).map((row) => new StoredListing(storeId, row));
+  return listingsOf(storeId, select.all(storeId));
 }
 
 /** A store with the listings on its menu, as of one moment even while another process writes. */
@@ -130,6 +139,5 @@ export function loadListing(db: Catalog, listingId: string): StockedListing | un
   const select = db
     .prepare<[number, string], ListingRow>(`${SELECT_LISTINGS} WHERE id = ? AND store_id = ?`)
     .raw();
-  const row = select.get(Number(number), storeId);
-  return row && new StoredListing(storeId, row);
+  return listingsOf(storeId, select.all(Number(number), storeId))[0];
 }
