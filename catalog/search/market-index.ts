@@ -1,4 +1,5 @@
 import {
+  entriesWithId,
   retiredEntry,
   type Entry,
   type Feed,
@@ -113,7 +114,7 @@ export class MarketIndex implements MarketView {
 
   entryOf(listingId: string, now: Instant): Entry | undefined {
     const part = this.stores.get(storeIdOf(listingId));
-    const entry = part?.entryOf(listingId);
+    const entry = part && entriesWithId(part.shelf, listingId)[0];
     if (!part || entry) return entry;
     const record = loadListing(this.db, listingId);
     return record && retiredEntry(part.stock, record, now);

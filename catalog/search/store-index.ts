@@ -5,7 +5,6 @@ import {
   shelve,
   withDeal,
   type Card,
-  type Entry,
   type Feed,
   type Instant,
   type Shelf,
@@ -26,7 +25,6 @@ export class StoreIndex {
   readonly stock: StoreStock;
   readonly shelf: Shelf;
   readonly ranked: ByOrder<RankedEntries>;
-  private byId: Map<string, Entry> | undefined;
   private readonly feeds = {
     price: new Map<Feed['category'], RankedCards>(),
     discount: new Map<Feed['category'], RankedCards>(),
@@ -50,11 +48,6 @@ export class StoreIndex {
     for (const { record } of this.ranked.get('price', null).entries)
       for (const word of record.words) words.add(word);
     return words;
-  }
-
-  entryOf(listingId: string): Entry | undefined {
-    this.byId ??= new Map(this.shelf.entries.map((entry) => [entry.record.id, entry]));
-    return this.byId.get(listingId);
   }
 
   feed({ category, sort }: Feed): RankedCards {

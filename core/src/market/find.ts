@@ -15,13 +15,13 @@ import { remember } from '../remember';
 import { MINUTE_MS, type Instant } from '../time';
 import { dealIdOf, sameDeal, type NearCard } from './cards';
 import { filterOf, type Filter } from './filter';
-import { hashText } from './hash';
 import type { Feed, MarketView } from './market-view';
 import { pageOf } from './paging';
 import { isRunningNow } from './pricing';
 import { compareFound, ORDER_OF_INTENT, type Found } from './ranking';
 import { nearestFirst, OUT_OF_REACH, reachOf, shelvesIn, type Reach } from './reach';
 import { showing, type Entry, type Shelf } from './shelf';
+import { entriesOfProduct } from './shelf-lookup';
 import { spellingsOf } from './spelling';
 
 export interface FoundMatches {
@@ -158,21 +158,12 @@ export function findEntry(market: MarketView, listingId: string, now: Instant): 
   return entry;
 }
 
-/** Four bytes a listing, where a map from product to entries takes over a hundred. */
-const productHashes = remember(({ entries }: Shelf) =>
-  Uint32Array.from(entries, ({ record }) => hashText(record.productId)),
-);
-
 function elsewhere({ shelves }: MarketView, { record, shelf }: Entry, area: Area): Found[] {
   const found: Found[] = [];
-  const hash = hashText(record.productId);
   for (const { shelf: other, distanceMi } of shelvesIn(reachOf(shelves, area), shelves)) {
     if (other.store.id === shelf.store.id) continue;
-    const hashes = productHashes(other);
-    for (let at = hashes.indexOf(hash); at >= 0; at = hashes.indexOf(hash, at + 1)) {
-      const entry = other.entries[at];
-      if (entry?.rankable && entry.record.productId === record.productId) found.push({ entry, distanceMi });
-    }
+    for (const entry of entriesOfProduct(other, record.productId))
+      if (entry.rankable) found.push({ entry, distanceMi });
   }
   const otherSize = ({ entry }: Found): number => Number(entry.record.facts.size !== record.facts.size);
   const byPrice = compareFound('price');

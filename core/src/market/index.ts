@@ -10,6 +10,7 @@ export { pricesAt } from './pricing';
 export * from './ranking';
 export * from './reach';
 export * from './shelf';
+export { entriesWithId } from './shelf-lookup';
 export * from './spelling';
 export * from './stock';
 export { offerKey } from './store-offers';
