@@ -24,6 +24,6 @@ function mergeRuns(a: Run, b: Run): Run {
 export function byMerit(stores: readonly RankedEntries[], from = 0, to = stores.length): Run {
   const middle = (from + to) >> 1;
   if (middle > from) return mergeRuns(byMerit(stores, from, middle), byMerit(stores, middle, to));
-  const merits = stores[from]?.columns.merits ?? new Float64Array(0);
+  const merits = stores[from]?.merits ?? new Float64Array(0);
   return { postings: new Int32Array(merits.length).map((_, own) => postingOf(own, from)), merits };
 }

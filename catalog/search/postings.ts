@@ -1,7 +1,8 @@
 import { hasMarks, priceMerit, type Entry, type Filter, type Order } from '@eighth-mile/core';
 import { byMerit } from './by-merit';
+import { emptyColumns, type Columns } from './keyed-entries';
 import { addKeysOfMarks, type Keys } from './keys';
-import { columnsBeside, type Columns, type RankedEntries } from './ranked-entries';
+import type { RankedEntries } from './ranked-entries';
 import { Cursor, union } from './rising-lists';
 import { numberOf, postingOf, slotOf, type Posting } from './slots';
 
@@ -30,10 +31,13 @@ export function searchFor(filter: Filter, order: Order, keys: Keys): Search {
 /** Where each key's list starts, if all are laid end to end. */
 function listStarts(stores: readonly RankedEntries[], keyCount: number): Int32Array {
   const starts = new Int32Array(keyCount + 1);
-  for (const { keys } of stores) {
-    for (let at = 0; at < keys.length; at++) {
-      const next = (keys[at] ?? 0) + 1;
-      starts[next] = (starts[next] ?? 0) + 1;
+  for (const { keyed, rows } of stores) {
+    const { keys, keyStarts } = keyed;
+    for (const row of rows) {
+      for (let at = keyStarts[row] ?? 0; at < (keyStarts[row + 1] ?? 0); at++) {
+        const next = (keys[at] ?? 0) + 1;
+        starts[next] = (starts[next] ?? 0) + 1;
+      }
     }
   }
   for (let key = 1; key <= keyCount; key++) starts[key] = (starts[key] ?? 0) + (starts[key - 1] ?? 0);
@@ -59,6 +63,7 @@ const NO_POSTINGS = new Int32Array(0);
 /** Several stores' entries, numbered best first, with the rising list of those under each key. */
 export class Postings {
   private readonly entries: (Entry | undefined)[];
+  private readonly merits: Float64Array;
   private readonly columns: Columns;
   private readonly starts: Int32Array;
   private readonly lists: Int32Array;
@@ -67,18 +72,21 @@ export class Postings {
     const { postings: merged, merits } = byMerit(stores);
     const starts = (this.starts = listStarts(stores, keyCount));
     const lists = (this.lists = new Int32Array(starts[keyCount] ?? 0));
-    const { marks, prices, sizes } = (this.columns = columnsBeside(merits));
+    const { marks, prices, sizes } = (this.columns = emptyColumns(merits.length));
     const ends = starts.slice();
+    this.merits = merits;
     this.entries = Array.from({ length: merged.length }, (_, number) => {
       const source = merged[number] ?? 0;
       const store = stores[slotOf(source)];
       const own = numberOf(source);
       if (!store) return undefined;
-      marks[number] = store.columns.marks[own] ?? 0;
-      prices[number] = store.columns.prices[own] ?? 0;
-      sizes[number] = store.columns.sizes[own] ?? 0;
-      for (let at = store.keyStarts[own] ?? 0; at < (store.keyStarts[own + 1] ?? 0); at++) {
-        const key = store.keys[at] ?? 0;
+      const { keyed, rows } = store;
+      const row = rows[own] ?? 0;
+      marks[number] = keyed.marks[row] ?? 0;
+      prices[number] = keyed.prices[row] ?? 0;
+      sizes[number] = keyed.sizes[row] ?? 0;
+      for (let at = keyed.keyStarts[row] ?? 0; at < (keyed.keyStarts[row + 1] ?? 0); at++) {
+        const key = keyed.keys[at] ?? 0;
         const end = ends[key] ?? 0;
         lists[end] = postingOf(number, slotOf(source));
         ends[key] = end + 1;
@@ -111,7 +119,8 @@ export class Postings {
 
   /** The next best match, or `NO_MORE`. `chances` is by slot: a store with none is passed over. */
   next(walk: Walk, chances: Int32Array, worstMerit: number): Posting {
-    const { merits, marks, prices, sizes } = this.columns;
+    const { merits } = this;
+    const { marks, prices, sizes } = this.columns;
     const {
       lead,
       otherWords,
@@ -131,7 +140,7 @@ export class Postings {
   }
 
   meritOf(posting: Posting): number {
-    return this.columns.merits[numberOf(posting)] ?? 0;
+    return this.merits[numberOf(posting)] ?? 0;
   }
 
   entryOf(posting: Posting): Entry {

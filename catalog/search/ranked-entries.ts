@@ -1,49 +1,26 @@
-import { compareEntries, marksOf, meritOf, type Entry, type Order } from '@eighth-mile/core';
-import { addKeysOfMarks, type Keys } from './keys';
+import { compareEntries, meritOf, withDeal, type DealNeed, type Entry, type Order } from '@eighth-mile/core';
+import type { KeyedEntries } from './keyed-entries';
 
-/** Searching is bound by memory reads, so all that it needs of the entries is in columns of numbers. */
-export interface Columns {
-  merits: Float64Array;
-  marks: Int32Array;
-  prices: Int32Array;
-  /** The key of each entry's size. */
-  sizes: Int32Array;
-}
-
-/** The other columns are left to be filled. */
-export function columnsBeside(merits: Float64Array): Columns {
-  const { length } = merits;
-  return {
-    merits,
-    marks: new Int32Array(length),
-    prices: new Int32Array(length),
-    sizes: new Int32Array(length),
-  };
-}
-
-/** One store's entries, best first. */
+/** One store's entries that have the deal needed, best first. */
 export interface RankedEntries {
   entries: readonly Entry[];
-  columns: Columns;
-  /** Every entry's keys in turn. Those of entry `n` are from `keyStarts[n]` to `keyStarts[n + 1]`. */
-  keys: Int32Array;
-  keyStarts: Int32Array;
+  merits: Float64Array;
+  keyed: KeyedEntries;
+  /** Each entry's row in `keyed`. */
+  rows: Int32Array;
 }
 
-export function rankEntries(unsorted: readonly Entry[], order: Order, allKeys: Keys): RankedEntries {
-  const entries = unsorted.toSorted((a, b) => compareEntries(order, a, b));
-  const columns = columnsBeside(new Float64Array(entries.length));
-  const keyStarts = new Int32Array(entries.length + 1);
-  const keys: number[] = [];
-  entries.forEach((entry, number) => {
-    const { facts, words } = entry.record;
-    const marks = (columns.marks[number] = marksOf(facts));
-    const size = (columns.sizes[number] = allKeys.add('sizes', facts.size));
-    columns.merits[number] = meritOf(order, entry);
-    columns.prices[number] = entry.priceCents;
-    addKeysOfMarks(marks, keys).push(size);
-    for (const word of words) keys.push(allKeys.add('words', word));
-    keyStarts[number + 1] = keys.length;
+export function rankEntries(keyed: KeyedEntries, order: Order, need: DealNeed | null): RankedEntries {
+  const ranked: { entry: Entry; row: number }[] = [];
+  keyed.entries.forEach((candidate, row) => {
+    const entry = withDeal(candidate, need);
+    if (entry) ranked.push({ entry, row });
   });
-  return { entries, columns, keys: new Int32Array(keys), keyStarts };
+  ranked.sort((a, b) => compareEntries(order, a.entry, b.entry));
+  return {
+    entries: ranked.map(({ entry }) => entry),
+    merits: new Float64Array(ranked.map(({ entry }) => meritOf(order, entry))),
+    keyed,
+    rows: new Int32Array(ranked.map(({ row }) => row)),
+  };
 }

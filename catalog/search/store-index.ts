@@ -3,7 +3,6 @@ import {
   compareIds,
   dealCards,
   shelve,
-  withDeal,
   type Card,
   type Feed,
   type Instant,
@@ -11,6 +10,7 @@ import {
   type StoreStock,
 } from '@eighth-mile/core';
 import { ByOrder } from './by-order';
+import { keyEntries } from './keyed-entries';
 import type { Keys } from './keys';
 import { rankEntries, type RankedEntries } from './ranked-entries';
 
@@ -33,14 +33,9 @@ export class StoreIndex {
   constructor(stock: StoreStock, now: Instant, keys: Keys) {
     this.stock = stock;
     this.shelf = shelve(stock, now);
-    this.ranked = new ByOrder((order, need) => {
-      const entries = this.shelf.entries.map((entry) => (entry.rankable ? withDeal(entry, need) : null));
-      return rankEntries(
-        entries.filter((entry) => entry !== null),
-        order,
-        keys,
-      );
-    });
+    const rankable = this.shelf.entries.filter((entry) => entry.rankable);
+    const keyed = keyEntries(rankable, keys);
+    this.ranked = new ByOrder((order, need) => rankEntries(keyed, order, need));
   }
 
   words(): Set<string> {
