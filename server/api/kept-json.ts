@@ -4,7 +4,7 @@ import { GrowingBytes } from './growing-bytes';
 /** Where a part's JSON is kept: first its length, then its bytes. */
 export type Piece = number;
 const LENGTH_BYTES = 4;
-const MOST_BYTES_PER_STORE = 200_000;
+const MOST_BYTES_PER_STORE = 170_000;
 
 const noPieces = (): WeakMap<object, Piece> => new WeakMap();
 const roomBeside = (parts: readonly unknown[]): (Piece | undefined)[] => new Array<undefined>(parts.length);
