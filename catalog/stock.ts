@@ -18,19 +18,19 @@ type ListingRow = [
   itemId: string,
   url: string | null,
   history: string,
+  checkedAt: Instant,
   id: number,
   productId: number,
   facts: string,
   words: string,
   priceCents: Cents,
   originalPriceCents: Cents | null,
-  checkedAt: Instant,
   active: number,
   offers: string | null,
 ];
 
 const SELECT_LISTINGS = `
-  SELECT item_id, url, history, id, product_id, facts, words, price_cents, original_price_cents, checked_at, active, offers
+  SELECT item_id, url, history, checked_at, id, product_id, facts, words, price_cents, original_price_cents, active, offers
   FROM checked_listings`;
 const NO_OFFERS: readonly MenuOffer[] = [];
 
@@ -45,6 +45,7 @@ interface PackedColumns {
   itemIds: PackedTexts;
   urls: PackedTexts;
   histories: PackedTexts;
+  checkTimes: Instant[];
 }
 
 class StoredListing implements StockedListing {
@@ -53,26 +54,32 @@ class StoredListing implements StockedListing {
   readonly words: string[];
   readonly priceCents: Cents;
   readonly originalPriceCents: Cents | null;
-  readonly checkedAt: Instant;
   readonly active: boolean;
   readonly offers: readonly MenuOffer[];
-  readonly productId: string;
+  private readonly productNumber: number;
   private readonly packed: PackedColumns;
   private readonly place: number;
 
   constructor(storeId: string, row: ListingRow, packed: PackedColumns, place: number) {
-    const [, , , id, productId, facts, words, price, originalPrice, checkedAt, active, offers] = row;
+    const [, , , , id, productId, facts, words, price, originalPrice, active, offers] = row;
     this.id = `${storeId}-${id}`;
-    this.productId = `p${productId}`;
+    this.productNumber = productId;
     this.facts = parsed.memo(facts) as ItemFacts;
     this.words = parsed.memo(words) as string[];
     this.priceCents = price;
     this.originalPriceCents = originalPrice;
-    this.checkedAt = checkedAt;
     this.active = active === 1;
     this.offers = offers === null ? NO_OFFERS : (parsed.memo(offers) as MenuOffer[]);
     this.packed = packed;
     this.place = place;
+  }
+
+  get productId(): string {
+    return `p${this.productNumber}`;
+  }
+
+  get checkedAt(): Instant {
+    return this.packed.checkTimes[this.place] ?? 0;
   }
 
   get sourceId(): string {
@@ -93,6 +100,7 @@ function listingsOf(storeId: string, rows: readonly ListingRow[]): StockedListin
     itemIds: new PackedTexts(rows.map(([itemId]) => itemId)),
     urls: new PackedTexts(rows.map(([, url]) => url ?? '')),
     histories: new PackedTexts(rows.map(([, , history]) => history)),
+    checkTimes: rows.map(([, , , checkedAt]) => checkedAt),
   };
   return rows.map((row, place) => new StoredListing(storeId, row, packed, place));
 }
